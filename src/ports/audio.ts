@@ -21,7 +21,7 @@ export type PlayerEvent =
 
 export interface MusicPlayer {
     /** Replaces the track and leaves it paused at rate 1. A bad track may never report back. */
-    loadTrack(track: MusicTrack): void;
+    loadTrack(track: MusicTrack, options?: { isLooping: boolean }): void;
     play(): void;
     pause(): void;
     /** Preserves pitch. Each call can cause a glitch, and may start a paused player. */
