@@ -1,0 +1,71 @@
+import Papa from 'papaparse';
+import { parseNumberField, parsePositionFields } from './parse-fields';
+import {
+    DEFAULT_ACCURACY_M,
+    InputError,
+    RECORDING_EVENTS,
+    type RecordingEvent,
+    type RecordingRow,
+} from './recording';
+
+const REQUIRED_COLUMNS = ['t', 'lat', 'lng'];
+
+type Fields = Partial<Record<string, string>>;
+
+function parseEvent(text: string | undefined, label: string): RecordingEvent | null {
+    const name = text?.trim().toLowerCase();
+    if (!name) return null;
+    const event = RECORDING_EVENTS.find((candidate) => candidate === name);
+    if (event) return event;
+    throw new InputError(
+        `${label}: event must be pause, resume or kill, got ${JSON.stringify(text)}`,
+    );
+}
+
+function parseRow(fields: Fields, label: string): RecordingRow {
+    const parseColumn = (name: string) => parseNumberField(fields[name], `${label}: ${name}`);
+    const timeS = parseColumn('t');
+    if (timeS === null) throw new InputError(`${label}: t is empty`);
+    const position = parsePositionFields(fields.lat, fields.lng, label);
+    return {
+        timeS,
+        arrivalS: Math.max(timeS, parseColumn('arrives') ?? timeS),
+        fix: position && {
+            t: Math.round(timeS * 1000),
+            ...position,
+            accuracyM: parseColumn('accuracy') ?? DEFAULT_ACCURACY_M,
+            speedMps: parseColumn('speed'),
+            altitudeM: parseColumn('altitude'),
+        },
+        event: parseEvent(fields.event, label),
+        referenceM: parseColumn('ref_m'),
+    };
+}
+
+export function parseCsv(text: string): RecordingRow[] {
+    const { data, errors } = Papa.parse<string[]>(text, { skipEmptyLines: 'greedy' });
+    const [header = [], ...records] = data;
+    const columns = header.map((name) => name.trim().toLowerCase());
+    const missingColumns = REQUIRED_COLUMNS.filter((name) => !columns.includes(name));
+    if (missingColumns.length > 0) {
+        throw new InputError(
+            `expected GPX, or CSV with a header on its first row; missing columns: ${missingColumns.join(', ')}`,
+        );
+    }
+    const repeatedColumn = columns.find((name, index) => name && columns.indexOf(name) < index);
+    if (repeatedColumn) throw new InputError(`column ${repeatedColumn} appears twice`);
+    if (errors[0]) throw new InputError(`invalid CSV: ${errors[0].message}`);
+
+    return records.map((record, index) => {
+        const label = `row ${index + 2}`;
+        if (record.slice(columns.length).some((field) => field.trim() !== '')) {
+            throw new InputError(
+                `${label}: ${record.length} fields for ${columns.length} columns; quote any decimal comma`,
+            );
+        }
+        return parseRow(
+            Object.fromEntries(columns.map((name, column) => [name, record[column]])),
+            label,
+        );
+    });
+}
