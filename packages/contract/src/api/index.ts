@@ -1,1 +1,10 @@
-export {};
+export * from './account';
+export * from './auth';
+export * from './errors';
+export * from './feedback';
+export * from './friends';
+export * from './game-network';
+export * from './health';
+export * from './leaderboard';
+export * from './services';
+export * from './workouts';
