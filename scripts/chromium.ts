@@ -1,0 +1,14 @@
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+
+/** Returns CHROMIUM_PATH if it is set, and otherwise the first Chromium or Chrome on PATH. */
+export function findChromiumPath(): string {
+    const executablePath =
+        process.env.CHROMIUM_PATH ||
+        EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+    if (!executablePath) {
+        throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+    }
+    return executablePath;
+}
