@@ -4,7 +4,6 @@ import { t } from '@/locale';
 import type { MusicPlayer, PlayerEvent } from '@/ports/audio';
 import type { MusicTrack } from '@/ports/music-library';
 import { Emitter } from '@/utils/emitter';
-import { PLAYER_OPTIONS, tryPlay } from './playback';
 
 export interface MediaControls {
     /** Starts or stops Android's media service. Starting it throws in the background. */
@@ -14,7 +13,11 @@ export interface MediaControls {
 export function createMusicPlayer(
     resolveSource: (track: MusicTrack) => AudioSource,
 ): MusicPlayer & MediaControls {
-    const player = createAudioPlayer(null, PLAYER_OPTIONS);
+    const player = createAudioPlayer(null, {
+        updateInterval: 1000,
+        // Otherwise each pause and track end deactivates the iOS session, which cuts off a cue.
+        keepAudioSessionActive: true,
+    });
     const events = new Emitter<PlayerEvent>();
     let currentTrack: MusicTrack | null = null;
     let phase: 'idle' | 'loading' | 'loaded' = 'idle';
@@ -99,7 +102,11 @@ export function createMusicPlayer(
         },
         play() {
             shouldPlay = true;
-            tryPlay(player);
+            try {
+                player.play();
+            } catch {
+                // iOS refuses to activate the session during a call. `callEnded` prompts a retry.
+            }
         },
         pause,
         setRate,

@@ -5,9 +5,10 @@ import { findVoice, type VoiceGender } from './voices';
 
 const FALLBACK_PITCH: Record<VoiceGender, number> = { male: 0.75, female: 1.1 };
 
+/** Lowers other apps' audio. */
 export interface AudioDucker {
-    /** Lowers other apps' audio, or restores it. */
-    setDucking(shouldDuck: boolean): void;
+    startDucking(): void;
+    stopDucking(): void;
 }
 
 export function createSpeech(ducker?: AudioDucker): SpeechSynthesizer {
@@ -23,7 +24,7 @@ export function createSpeech(ducker?: AudioDucker): SpeechSynthesizer {
 
     function endUtterance(): void {
         currentUtterance = null;
-        ducker?.setDucking(false);
+        ducker?.stopDucking();
     }
 
     void refreshVoices();
@@ -40,7 +41,7 @@ export function createSpeech(ducker?: AudioDucker): SpeechSynthesizer {
             }
 
             currentUtterance = utterance;
-            ducker?.setDucking(true);
+            ducker?.startDucking();
             Speech.speak(text, {
                 language,
                 voice: voice?.identifier,
