@@ -30,6 +30,10 @@ const boundedTrackSchema = z.object({
     pauses: limitLength(encodedTrackSchema.shape.pauses, MAX_TRACK_PAUSE_COUNT),
 });
 
+const boundedAchievementSchema = achievementSchema.extend({
+    utcOffsetMin: workoutSummarySchema.shape.utcOffsetMin,
+});
+
 export const cloudWorkoutSchema = z.object({
     formatVersion: z.literal(WORKOUT_FORMAT_VERSION),
     summary: workoutSummarySchema,
@@ -44,7 +48,10 @@ export const workoutUploadSchema = cloudWorkoutSchema.extend({
      * The account's achievements on this phone. The server derives them from uploads too, but never
      * sees a workout that was deleted before its upload.
      */
-    achievements: limitLength(z.array(achievementSchema), ACHIEVEMENT_CODES.length).optional(),
+    achievements: limitLength(
+        z.array(boundedAchievementSchema),
+        ACHIEVEMENT_CODES.length,
+    ).optional(),
 });
 export type WorkoutUpload = z.infer<typeof workoutUploadSchema>;
 
