@@ -11,8 +11,8 @@ export async function startHealthService() {
     const fhirUrl = `${url}/fhir`;
     const { router, grants, clientId, clientSecret } = createSmartAuthorization(fhirUrl);
     const { putResource, listObservations } = createFhirStore();
-    /** `forcedStatus` applies to Observation requests only, so linking still works. */
-    const behavior = { forcedStatus: null as number | null };
+    /** Applies to Observation requests only, so linking still works. */
+    const behavior = { forcedStatus: null as number | null, isDroppingConnections: false };
 
     // The consent page precedes every send, and unlike a send it has no timeout.
     app.get('/oauth/authorize', (_request, _response, next) => {
@@ -34,6 +34,7 @@ export async function startHealthService() {
         '/fhir/Observation',
         express.json({ type: 'application/fhir+json' }),
         async (request, response) => {
+            if (behavior.isDroppingConnections) return response.destroy();
             if (behavior.forcedStatus) return response.sendStatus(behavior.forcedStatus);
             const grant = grants.find(({ accessToken }) => accessToken === getBearerToken(request));
             if (!grant) return response.sendStatus(401);

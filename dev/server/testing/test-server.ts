@@ -38,6 +38,13 @@ export async function startTestServer(options: DevServerOptions = {}) {
         waitForJobs: () => waitUntil(async () => !(await db('graphile_worker.jobs').first('id'))),
         waitForFailedJob: () =>
             waitUntil(() => db('graphile_worker.jobs').whereNotNull('last_error').first('id')),
+        /** Skips the backoff. The restart makes the worker poll at once. */
+        async retryJobs() {
+            await db.raw(
+                'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())',
+            );
+            await server.restart();
+        },
         /** Every row of every table, as text. */
         async dumpDatabase(): Promise<string> {
             const tableNames = await db('pg_tables')
