@@ -11,11 +11,12 @@ import {
     type LineLayerStyle,
 } from '@rnmapbox/maps';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { RouteMap, RouteMapProps } from '@/ports/route-map';
 import { FILLS, THEMES } from '@/theme/tokens';
 import { createMarkerShape, createRouteShape, getRouteBounds } from './route-geometry';
 
-const MAP_STYLE = { flex: 1 };
+const FILL_PARENT = { flex: 1 };
 const MAX_ZOOM_LEVEL = 18;
 const CAMERA_PADDING = { paddingTop: 40, paddingRight: 40, paddingBottom: 48, paddingLeft: 40 };
 const MARKER_COLOR = THEMES.dark.colors.primary;
@@ -41,35 +42,43 @@ function MapboxRouteMap({ lines, colorScheme, fallback }: RouteMapProps) {
     const [loadResult, setLoadResult] = useState<'loaded' | 'failed' | null>(null);
     if (loadResult === 'failed') return fallback;
 
+    const backgroundColor = THEMES[colorScheme].colors.card;
     return (
-        <MapView
-            style={MAP_STYLE}
-            styleURL={colorScheme === 'dark' ? StyleURL.Dark : StyleURL.Light}
-            scaleBarEnabled={false}
-            rotateEnabled={false}
-            pitchEnabled={false}
-            // For Android: clip to rounded corners, and keep gestures from the parent scroll view.
-            surfaceView={false}
-            requestDisallowInterceptTouchEvent
-            onDidFinishLoadingMap={() => setLoadResult((result) => result ?? 'loaded')}
-            onMapLoadingError={() => setLoadResult((result) => result ?? 'failed')}
-        >
-            <Camera
-                bounds={getRouteBounds(lines)}
-                padding={CAMERA_PADDING}
-                maxZoomLevel={MAX_ZOOM_LEVEL}
-                animationMode="none"
-                animationDuration={0}
-            />
-            {/* Simplification would drop short segments, and leave holes in a long route. */}
-            <ShapeSource id="route" shape={createRouteShape(lines)} tolerance={0}>
-                <LineLayer id="route-outline" style={OUTLINE_STYLE} />
-                <LineLayer id="route-line" style={LINE_STYLE} />
-            </ShapeSource>
-            <ShapeSource id="route-endpoints" shape={createMarkerShape(lines)}>
-                <CircleLayer id="route-markers" style={MARKER_STYLE} />
-            </ShapeSource>
-        </MapView>
+        <View style={FILL_PARENT}>
+            {' '}
+            <MapView
+                style={FILL_PARENT}
+                styleURL={colorScheme === 'dark' ? StyleURL.Dark : StyleURL.Light}
+                scaleBarEnabled={false}
+                rotateEnabled={false}
+                pitchEnabled={false}
+                // For Android: clip to rounded corners, and keep gestures from the parent scroll view.
+                surfaceView={false}
+                requestDisallowInterceptTouchEvent
+                onDidFinishLoadingMap={() => setLoadResult((result) => result ?? 'loaded')}
+                onMapLoadingError={() => setLoadResult((result) => result ?? 'failed')}
+            >
+                <Camera
+                    bounds={getRouteBounds(lines)}
+                    padding={CAMERA_PADDING}
+                    maxZoomLevel={MAX_ZOOM_LEVEL}
+                    animationMode="none"
+                    animationDuration={0}
+                />
+                {/* Simplification would drop short segments, and leave holes in a long route. */}
+                <ShapeSource id="route" shape={createRouteShape(lines)} tolerance={0}>
+                    <LineLayer id="route-outline" style={OUTLINE_STYLE} />
+                    <LineLayer id="route-line" style={LINE_STYLE} />
+                </ShapeSource>
+                <ShapeSource id="route-endpoints" shape={createMarkerShape(lines)}>
+                    <CircleLayer id="route-markers" style={MARKER_STYLE} />
+                </ShapeSource>
+            </MapView>
+            {/* Android never reports a loading error, so the fallback stays until the map has loaded. */}
+            {loadResult === null && (
+                <View style={[StyleSheet.absoluteFill, { backgroundColor }]}>{fallback}</View>
+            )}
+        </View>
     );
 }
 
