@@ -28,7 +28,7 @@ export interface Track {
 }
 
 /** Splits the points at each pause during which the ground covered was not credited. */
-export function splitTrackAtPauses<Point extends RecordedPoint>(track: {
+export function splitTrackAtPauses<Point extends Pick<RecordedPoint, 't'>>(track: {
     points: Point[];
     pauses: Pause[];
 }): Point[][] {

@@ -1,0 +1,45 @@
+import { getChordM, type Sample } from './sample';
+
+/** A fit that explains less of the variance than this found only noise. */
+const MIN_EXPLAINED_FRACTION = 0.15;
+
+interface StepFit {
+    /** How many values precede the change. */
+    index: number;
+    explainedFraction: number;
+}
+
+/** The least-squares fit of two constant levels. `direction` is 1 for a rise, -1 for a fall. */
+function fitStep(values: number[], direction: 1 | -1): StepFit {
+    const mean = values.reduce((total, value) => total + value, 0) / values.length;
+    const totalSquares = values.reduce((total, value) => total + (value - mean) ** 2, 0);
+    let best: StepFit = { index: 0, explainedFraction: 0 };
+    let deviationSum = 0;
+    for (let index = 1; index < values.length; index += 1) {
+        deviationSum += direction * (mean - values[index - 1]!);
+        const explained = (deviationSum ** 2 * values.length) / (index * (values.length - index));
+        const explainedFraction = explained / totalSquares;
+        if (deviationSum > 0 && explainedFraction > best.explainedFraction) {
+            best = { index, explainedFraction };
+        }
+    }
+    return best;
+}
+
+/** The sample at which the speed rose (1) or fell (-1), by whichever source shows it best. */
+export function findSpeedChange(samples: Sample[], direction: 1 | -1): Sample | undefined {
+    const steps = samples.slice(1);
+    // Speed relative to the moving end is signed, so noise while standing averages to zero.
+    const movingEnd = direction === 1 ? samples.at(-1)! : samples[0]!;
+    const stepSpeeds = steps.map((sample, index) => {
+        const approachM = getChordM(samples[index]!, movingEnd) - getChordM(sample, movingEnd);
+        return (direction * approachM) / sample.stepS;
+    });
+    const receiverSpeeds = steps.map((sample, index) => sample.fix.speedMps ?? stepSpeeds[index]!);
+    const positionFit = fitStep(stepSpeeds, direction);
+    const receiverFit = fitStep(receiverSpeeds, direction);
+    // The receiver's speed is about a second late, so positions win a near tie.
+    const isReceiverBetter = receiverFit.explainedFraction > 1.01 * positionFit.explainedFraction;
+    const fit = isReceiverBetter ? receiverFit : positionFit;
+    return fit.explainedFraction >= MIN_EXPLAINED_FRACTION ? samples[fit.index] : undefined;
+}

@@ -1,0 +1,49 @@
+import type { Offset } from '../geo';
+import { findSpeedChange } from './change-point';
+import { getChordM, type Sample } from './sample';
+import { STOP_SPEED_MPS } from './stop-detector';
+
+export const MIN_DEPARTURE_M = 10;
+const DEPARTURE_PER_ACCURACY = 1.5;
+
+/** How far noise alone can carry the position of someone who stands still. */
+export function getDepartureRadiusM(sample: Sample): number {
+    return Math.max(MIN_DEPARTURE_M, DEPARTURE_PER_ACCURACY * sample.fix.accuracyM);
+}
+
+/** Decides when someone who stopped has set off again. One instance serves one stop. */
+export class DepartureDetector {
+    private readonly center: Offset = { eastM: 0, northM: 0 };
+    private readonly stopTimeS: number;
+    private sampleCount = 0;
+
+    constructor(stationarySamples: Sample[]) {
+        this.stopTimeS = stationarySamples[0]!.timeS;
+        stationarySamples.forEach((sample) => this.updateCenter(sample));
+    }
+
+    /** The sample at which movement began, once the latest of `samples` proves that it has. */
+    findDeparture(samples: Sample[]): Sample | null {
+        const latest = samples.at(-1)!;
+        const radiusM = getDepartureRadiusM(latest);
+        if (getChordM(this.center, latest) <= Math.max(radiusM, STOP_SPEED_MPS * latest.stepS)) {
+            this.updateCenter(latest);
+            return null;
+        }
+        const sinceStop = samples.filter((sample) => sample.timeS >= this.stopTimeS);
+        return (
+            findSpeedChange(sinceStop, 1) ??
+            sinceStop.findLast((sample) => getChordM(sample, latest) >= radiusM) ??
+            samples.at(-2)!
+        );
+    }
+
+    /** The centre trails by exactly the radius at the stop speed, so only a faster move escapes. */
+    private updateCenter(sample: Sample): void {
+        this.sampleCount += 1;
+        const trailingWeight = (STOP_SPEED_MPS * sample.stepS) / getDepartureRadiusM(sample);
+        const weight = Math.min(1, Math.max(1 / this.sampleCount, trailingWeight));
+        this.center.eastM += weight * (sample.eastM - this.center.eastM);
+        this.center.northM += weight * (sample.northM - this.center.northM);
+    }
+}
