@@ -18,13 +18,17 @@ module.exports = {
             testMatch: ['<rootDir>/{src,packages,dev,test,bench,scripts}/**/*.test.ts'],
             testPathIgnorePatterns: ['<rootDir>/(src/device|dev/server|test/integration)/'],
             moduleNameMapper: sourceAlias,
+            transformIgnorePatterns: ['node_modules/(?!@rapideditor)'],
             transform: {
-                '\\.ts$': [
+                '\\.(ts|mjs)$': [
                     'babel-jest',
                     {
                         configFile: false,
                         presets: ['@babel/preset-typescript'],
-                        plugins: ['@babel/plugin-transform-modules-commonjs'],
+                        plugins: [
+                            '@babel/plugin-transform-modules-commonjs',
+                            '@babel/plugin-transform-dynamic-import',
+                        ],
                     },
                 ],
             },

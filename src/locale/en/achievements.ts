@@ -1,0 +1,8 @@
+export const achievements = {
+    names: {
+        nightOwl: 'Night Owl',
+        earlyBird: 'Early Bird',
+        globetrotter: 'Globetrotter',
+        century: 'Century',
+    },
+} as const;

@@ -1,0 +1,26 @@
+export const common = {
+    back: 'Back',
+    cancel: 'Cancel',
+    save: 'Save',
+    delete: 'Delete',
+    unknownValue: '–',
+    writeFailed: 'Couldn’t save. Free up some space on your phone and try again.',
+    activities: { run: 'Run', jog: 'Jog', walk: 'Walk', cycle: 'Cycle' },
+    paceUnits: { pace: { km: '/km', mi: '/mi' }, speed: { km: 'km/h', mi: 'mph' } },
+    paceLabels: { pace: 'Pace {{unit}}', speed: 'Speed {{unit}}' },
+    time: 'Time',
+    kcal: 'kcal',
+    seconds: '{{count}} s',
+    tabs: {
+        home: 'Home',
+        history: 'History',
+        achievements: 'Achievements',
+        leaderboards: 'Leaderboards',
+        settings: 'Settings',
+    },
+    screenError: {
+        title: 'Something went wrong',
+        body: 'Your workouts are safe, and one that is under way is still being tracked.',
+        action: 'Go back',
+    },
+} as const;
