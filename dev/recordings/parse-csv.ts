@@ -2,7 +2,6 @@ import Papa from 'papaparse';
 import { parseNumberField, parsePositionFields } from './parse-fields';
 import {
     DEFAULT_ACCURACY_M,
-    InputError,
     RECORDING_EVENTS,
     type RecordingEvent,
     type RecordingRow,
@@ -17,15 +16,13 @@ function parseEvent(text: string | undefined, label: string): RecordingEvent | n
     if (!name) return null;
     const event = RECORDING_EVENTS.find((candidate) => candidate === name);
     if (event) return event;
-    throw new InputError(
-        `${label}: event must be pause, resume or kill, got ${JSON.stringify(text)}`,
-    );
+    throw new Error(`${label}: event must be pause, resume or kill, got ${JSON.stringify(text)}`);
 }
 
 function parseRow(fields: Fields, label: string): RecordingRow {
     const parseColumn = (name: string) => parseNumberField(fields[name], `${label}: ${name}`);
     const timeS = parseColumn('t');
-    if (timeS === null) throw new InputError(`${label}: t is empty`);
+    if (timeS === null) throw new Error(`${label}: t is empty`);
     const position = parsePositionFields(fields.lat, fields.lng, label);
     return {
         timeS,
@@ -48,18 +45,18 @@ export function parseCsv(text: string): RecordingRow[] {
     const columns = header.map((name) => name.trim().toLowerCase());
     const missingColumns = REQUIRED_COLUMNS.filter((name) => !columns.includes(name));
     if (missingColumns.length > 0) {
-        throw new InputError(
+        throw new Error(
             `expected GPX, or CSV with a header on its first row; missing columns: ${missingColumns.join(', ')}`,
         );
     }
     const repeatedColumn = columns.find((name, index) => name && columns.indexOf(name) < index);
-    if (repeatedColumn) throw new InputError(`column ${repeatedColumn} appears twice`);
-    if (errors[0]) throw new InputError(`invalid CSV: ${errors[0].message}`);
+    if (repeatedColumn) throw new Error(`column ${repeatedColumn} appears twice`);
+    if (errors[0]) throw new Error(`invalid CSV: ${errors[0].message}`);
 
     return records.map((record, index) => {
         const label = `row ${index + 2}`;
         if (record.slice(columns.length).some((field) => field.trim() !== '')) {
-            throw new InputError(
+            throw new Error(
                 `${label}: ${record.length} fields for ${columns.length} columns; quote any decimal comma`,
             );
         }

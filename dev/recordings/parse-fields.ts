@@ -1,5 +1,4 @@
 import type { Position } from '@/workout/geo';
-import { InputError } from './recording';
 
 const NUMBER_PATTERN = /^[-+]?(\d+[.,]?\d*|[.,]\d+)(e[-+]?\d+)?$/i;
 
@@ -9,7 +8,7 @@ export function parseNumberField(text: string | undefined, label: string): numbe
     if (trimmed === '') return null;
     const value = Number(trimmed.replace(',', '.'));
     if (!NUMBER_PATTERN.test(trimmed) || !Number.isFinite(value)) {
-        throw new InputError(`${label} must be a number, got ${JSON.stringify(text)}`);
+        throw new Error(`${label} must be a number, got ${JSON.stringify(text)}`);
     }
     return value;
 }
@@ -24,12 +23,10 @@ export function parsePositionFields(
     const lng = parseNumberField(lngText, `${label}: lng`);
     if (lat === null && lng === null) return null;
     if (lat === null || lng === null) {
-        throw new InputError(`${label}: lat and lng must both be set or both be empty`);
+        throw new Error(`${label}: lat and lng must both be set or both be empty`);
     }
     if (Math.abs(lat) > 90 || Math.abs(lng) > 180) {
-        throw new InputError(
-            `${label}: lat must be within ±90 and lng within ±180, got ${lat}, ${lng}`,
-        );
+        throw new Error(`${label}: lat must be within ±90 and lng within ±180, got ${lat}, ${lng}`);
     }
     return { lat, lng };
 }

@@ -1,6 +1,6 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { parseNumberField, parsePositionFields } from './parse-fields';
-import { DEFAULT_ACCURACY_M, InputError, type RecordingRow } from './recording';
+import { DEFAULT_ACCURACY_M, type RecordingRow } from './recording';
 
 interface GpxPoint {
     lat?: string;
@@ -25,9 +25,9 @@ const parser = new XMLParser({
 
 function parsePoint(point: GpxPoint, startMs: number, label: string): RecordingRow {
     const t = Date.parse(point.time ?? '') - startMs;
-    if (Number.isNaN(t)) throw new InputError(`${label}: <time> is missing or not ISO 8601`);
+    if (Number.isNaN(t)) throw new Error(`${label}: <time> is missing or not ISO 8601`);
     const position = parsePositionFields(point.lat, point.lon, label);
-    if (!position) throw new InputError(`${label}: lat and lon are missing`);
+    if (!position) throw new Error(`${label}: lat and lon are missing`);
     const { accuracy, speed, TrackPointExtension } = point.extensions ?? {};
     const fix = {
         t,
@@ -46,7 +46,7 @@ function parsePoint(point: GpxPoint, startMs: number, label: string): RecordingR
 export function parseGpx(text: string): RecordingRow[] {
     const validation = XMLValidator.validate(text);
     if (validation !== true) {
-        throw new InputError(`invalid XML on line ${validation.err.line}: ${validation.err.msg}`);
+        throw new Error(`invalid XML on line ${validation.err.line}: ${validation.err.msg}`);
     }
     const document: GpxDocument = parser.parse(text);
     const segments = (document.gpx?.trk ?? [])

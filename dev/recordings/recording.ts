@@ -17,6 +17,3 @@ export interface RecordingRow {
     /** The true or mapped distance so far. Only benchmarks and tests read it. */
     referenceM: number | null;
 }
-
-/** A fault in a file or a flag, as opposed to a fault in the program. */
-export class InputError extends Error {}
