@@ -9,11 +9,12 @@ export async function up(db: Knex): Promise<void> {
             revision integer not null,
             format_version smallint not null,
             summary jsonb,
-            track json,
+            compressed_track bytea,
             primary key (user_id, id),
             unique (user_id, revision),
-            check ((summary is null) = (track is null))
+            check ((summary is null) = (compressed_track is null))
         );
+        alter table workouts alter compressed_track set storage external;
 
         create table achievements (
             user_id uuid not null references users on delete cascade,

@@ -39,12 +39,13 @@ const FRIENDS_RANKING_SQL = `
 
 /** `ranking` must select at least the top entries and the caller's. */
 async function queryBoard(db: Knex, userId: string, ranking: Knex.Raw): Promise<Leaderboard> {
+    // A subquery always uses the index; for a join, the planner may scan all users.
+    const displayName = db('users').whereRaw('id = ranking.user_id').select('display_name');
     const rows: RankedRow[] = await db
         .with('ranking', ranking)
         .from('ranking')
-        .join('users', 'users.id', 'ranking.user_id')
         .orderBy(['sort_key', 'user_id'])
-        .select('user_id', 'display_name', 'sort_key', 'rank');
+        .select('user_id', 'sort_key', 'rank', displayName.as('display_name'));
     const entries = rows.map((row): BoardEntry => ({
         rank: Number(row.rank),
         displayName: row.display_name,

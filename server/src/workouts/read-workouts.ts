@@ -8,6 +8,7 @@ import {
 import type { Knex } from 'knex';
 import { ApiError } from '../http/api-error';
 import { listAchievements } from './achievements';
+import { decompressTrack } from './track-compression';
 
 interface WorkoutRow {
     id: string;
@@ -36,10 +37,11 @@ export async function getWorkoutPage(db: Knex, userId: string, cursor = '0'): Pr
 }
 
 export async function getWorkout(db: Knex, userId: string, id: string): Promise<CloudWorkout> {
-    const workout = await db('workouts')
+    const row = await db('workouts')
         .where({ user_id: userId, id })
         .whereNotNull('summary')
-        .first('format_version as formatVersion', 'summary', 'track');
-    if (!workout) throw new ApiError('notFound', `Workout ${id} does not exist`);
-    return workout;
+        .first('format_version', 'summary', 'compressed_track');
+    if (!row) throw new ApiError('notFound', `Workout ${id} does not exist`);
+    const track = await decompressTrack(row.compressed_track);
+    return { formatVersion: row.format_version, summary: row.summary, track };
 }

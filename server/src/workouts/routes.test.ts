@@ -100,7 +100,7 @@ describe('deletes', () => {
         await user.post('/workouts', upload);
         await user.delete(`/workouts/${id}`);
         const rows = await server.db('workouts').where({ user_id: user.account.id });
-        expect(rows).toMatchObject([{ summary: null, track: null }]);
+        expect(rows).toMatchObject([{ summary: null, compressed_track: null }]);
     });
 
     test('ignores an upload that arrives after its delete', async () => {

@@ -10,6 +10,7 @@ import { sanitizeText } from '../database/text';
 import { ApiError } from '../http/api-error';
 import { awardAchievements, storeAchievements } from './achievements';
 import { createChange } from './read-workouts';
+import { compressTrack } from './track-compression';
 
 /** Under the user lock revisions commit in order, so a cursor never skips a change. */
 function selectNextRevision(trx: Knex.Transaction, userId: string): Knex.Raw {
@@ -41,7 +42,7 @@ async function insertWorkout(
         revision: selectNextRevision(trx, userId),
         format_version: formatVersion,
         summary: JSON.stringify(summary),
-        track: JSON.stringify(track),
+        compressed_track: await compressTrack(track),
     });
     await awardAchievements(trx, userId, summary);
     return summary;
@@ -91,7 +92,7 @@ export function deleteWorkout(db: Knex, userId: string, id: string): Promise<voi
                 revision: selectNextRevision(trx, userId),
                 format_version: WORKOUT_FORMAT_VERSION,
                 summary: null,
-                track: null,
+                compressed_track: null,
             })
             .onConflict(['user_id', 'id'])
             .merge()
