@@ -16,6 +16,8 @@ export interface ServerOptions {
 
 export interface RunningServer {
     port: number;
+    /** Resolves on `stop`, or earlier if the job worker hits an unrecoverable error. */
+    workerExited: Promise<void>;
     /** Waits for the requests and jobs in progress. */
     stop(): Promise<void>;
 }
@@ -39,9 +41,9 @@ export async function startServer(
         );
         cleanups.push(httpServer.stop);
         const worker = await startWorker(context);
-        cleanups.push(() => worker.stop());
+        cleanups.push(worker.stop);
         logger.info({ port: httpServer.port }, 'Server started');
-        return { port: httpServer.port, stop };
+        return { port: httpServer.port, workerExited: worker.exited, stop };
     } catch (error) {
         await stop();
         throw error;

@@ -1,4 +1,4 @@
-import { Logger, run, type Runner, type TaskList } from 'graphile-worker';
+import { Logger, run, type TaskList } from 'graphile-worker';
 import type { Context } from '../context';
 import { mailFeedback } from '../feedback/feedback';
 import { mirrorPlayer } from '../game-network/mirror';
@@ -12,13 +12,13 @@ type Tasks = { [Name in keyof JobPayloads]: (payload: JobPayloads[Name]) => Prom
 const CONCURRENCY = 3;
 const PINO_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
 
-export function startWorker(context: Context): Promise<Runner> {
+export async function startWorker(context: Context) {
     const tasks: Tasks = {
         mailFeedback: ({ feedbackId }) => mailFeedback(context, feedbackId),
         mirrorPlayer: ({ userId, network }) => mirrorPlayer(context, userId, network),
         revokeHealthGrant: ({ encryptedGrant }) => revokeHealthGrant(context, encryptedGrant),
     };
-    return run({
+    const runner = await run({
         connectionString: context.config.DATABASE_URL,
         concurrency: CONCURRENCY,
         maxPoolSize: CONCURRENCY,
@@ -33,4 +33,14 @@ export function startWorker(context: Context): Promise<Runner> {
         },
         crontab: '0 * * * * deleteExpiredData',
     });
+
+    let isRunning = true;
+    runner.events.once('stop', () => (isRunning = false));
+    return {
+        exited: runner.promise,
+        async stop() {
+            // runner.stop() rejects if the runner has stopped itself.
+            if (isRunning) await runner.stop();
+        },
+    };
 }
