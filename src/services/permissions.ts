@@ -1,13 +1,12 @@
 import type { PermissionKind, PermissionState } from '@/ports/permissions';
 import type { ServiceContext } from './context';
 
-export type LocationProblem = 'notAsked' | 'denied' | 'serviceOff' | 'approximate';
+export type LocationProblem = 'notGranted' | 'serviceOff' | 'approximate';
 
 /** What keeps the phone from giving usable fixes, if anything does. */
 export function findLocationProblem(state: PermissionState): LocationProblem | null {
     if (!state.isLocationServiceOn) return 'serviceOff';
-    if (state.location === 'undetermined') return 'notAsked';
-    if (state.location === 'denied') return 'denied';
+    if (state.location !== 'granted') return 'notGranted';
     return state.isLocationPrecise ? null : 'approximate';
 }
 

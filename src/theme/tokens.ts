@@ -1,3 +1,5 @@
+import { clamp } from '@/utils/math';
+
 /** Fills that carry pace. They are the same in both schemes, and take `onFill` as text. */
 export const FILLS = {
     green: '#a3e635',
@@ -16,6 +18,7 @@ const darkColors = {
     textMuted: '#a3a3a3',
     primary: '#ffffff',
     onPrimary: '#0a0a0a',
+    onFill: FILLS.onFill,
     backdrop: 'rgba(0, 0, 0, 0.7)',
     green: FILLS.green as string,
     yellow: FILLS.yellow as string,
@@ -32,6 +35,7 @@ const lightColors: typeof darkColors = {
     textMuted: '#595959',
     primary: '#0a0a0a',
     onPrimary: '#ffffff',
+    onFill: FILLS.onFill,
     backdrop: 'rgba(0, 0, 0, 0.45)',
     green: '#4d7c0f',
     yellow: '#b45309',
@@ -54,7 +58,13 @@ const typography = {
     body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22, letterSpacing: 0 },
     captionStrong: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 20, letterSpacing: 0 },
     caption: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20, letterSpacing: 0 },
+    tab: { fontFamily: FONTS.regular, fontSize: 11, lineHeight: 14, letterSpacing: 0 },
 } as const;
+
+/** Text follows the system's size up to 200%, except that text already large grows less. */
+export function getMaxFontScale(fontSize: number): number {
+    return clamp(34 / fontSize, 1, 2);
+}
 
 const sharedTokens = {
     fills: FILLS,

@@ -1,6 +1,8 @@
 export const common = {
     back: 'Back',
     cancel: 'Cancel',
+    allow: 'Allow',
+    openSettings: 'Open settings',
     save: 'Save',
     delete: 'Delete',
     unknownValue: '–',

@@ -40,27 +40,20 @@ export const setup = {
         weak: 'GPS is accurate to {{meters}} m. Start needs 30 m or better.',
     },
     problems: {
-        notAsked: {
+        notGranted: {
             title: 'Location needed',
             body: 'Rubato measures your distance by GPS.',
-            action: 'Allow location',
-        },
-        denied: {
-            title: 'Location needed',
-            body: 'Rubato measures your distance by GPS.',
-            action: 'Open settings',
         },
         serviceOff: {
             title: 'Location is off',
             body: 'Turn on your phone’s location to start.',
-            action: 'Turn on location',
         },
         approximate: {
             title: 'Precise location needed',
             body: 'An approximate location can’t measure your pace.',
-            action: 'Open settings',
         },
     },
+    turnOnLocation: 'Turn on location',
     warnings: {
         backgroundLocation: {
             title: 'Location isn’t set to Always',
@@ -70,8 +63,5 @@ export const setup = {
             title: 'Notifications are off',
             body: 'You may not see your progress on the lock screen.',
         },
-        allow: 'Allow',
-        openSettings: 'Open settings',
     },
-    underWay: { title: 'Workout under way', action: 'Back to workout' },
 } as const;

@@ -6,6 +6,8 @@ import type { ServiceContext } from '../context';
 import { Playback } from './playback';
 
 const LOAD_TIMEOUT_MS = 10_000;
+/** A beat is only a few bars, so among other tracks it repeats for as long as a song. */
+const BEAT_DURATION_MS = 180_000;
 
 /** Plays a queue in a loop at a given rate, dropping the tracks that cannot be played. */
 export class MusicService {
@@ -13,6 +15,7 @@ export class MusicService {
     private queue: MusicTrack[] = [];
     private skippedTracks: MusicTrack[] = [];
     private loadDeadlineMs = Infinity;
+    private beatDeadlineMs = Infinity;
     private readonly playback: Playback;
 
     constructor(private readonly context: ServiceContext) {
@@ -70,9 +73,11 @@ export class MusicService {
         this.updatePlayback();
     }
 
-    /** Enforces the load timeout without a timer, since timers stop on a locked phone. */
+    /** Enforces the deadlines without a timer, since timers stop on a locked phone. */
     tick(): void {
-        if (this.context.ports.clock.getUptimeMs() >= this.loadDeadlineMs) this.dropCurrentTrack();
+        const uptimeMs = this.context.ports.clock.getUptimeMs();
+        if (uptimeMs >= this.loadDeadlineMs) this.dropCurrentTrack();
+        else if (uptimeMs >= this.beatDeadlineMs && this.queue.length > 1) this.skipTrack();
     }
 
     private updatePlayback(): void {
@@ -84,10 +89,11 @@ export class MusicService {
         while (this.queue[0]?.isProtected) this.skippedTracks.push(this.queue.shift()!);
         const track = this.queue[0] ?? null;
         this.context.stores.music.setState({ track });
-        this.loadDeadlineMs = track
-            ? this.context.ports.clock.getUptimeMs() + LOAD_TIMEOUT_MS
-            : Infinity;
-        if (track) this.playback.loadTrack(track, this.queue.length === 1);
+        const uptimeMs = this.context.ports.clock.getUptimeMs();
+        const isBeat = track?.source === 'beat';
+        this.loadDeadlineMs = track ? uptimeMs + LOAD_TIMEOUT_MS : Infinity;
+        this.beatDeadlineMs = isBeat ? uptimeMs + BEAT_DURATION_MS : Infinity;
+        if (track) this.playback.loadTrack(track, isBeat || this.queue.length === 1);
         else this.reportSkippedTracks();
         this.updatePlayback();
     }
@@ -109,7 +115,7 @@ export class MusicService {
     }
 
     private handlePlayerEvent(event: PlayerEvent): void {
-        if (this.queue.length === 0) return;
+        if (this.queue.length === 0 && event !== 'resumedExternally') return;
         switch (event) {
             case 'loaded':
                 this.loadDeadlineMs = Infinity;

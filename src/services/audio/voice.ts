@@ -32,6 +32,7 @@ export class VoiceService {
     private current: { deadlineMs: number } | null = null;
     private isInCall = false;
     private volume = 1;
+    private sampleCount = 0;
 
     constructor(private readonly context: ServiceContext) {
         context.ports.audioSession.onInterruption((interruption) => {
@@ -56,13 +57,20 @@ export class VoiceService {
         if (!this.current) this.speakNext();
     }
 
-    /** Does nothing while a cue is being spoken. */
     playSample(voice: Profile['voice']): void {
-        if (this.current) return;
-        const { ports, diagnostics } = this.context;
-        diagnostics.runIsolated('speech.sample', () => {
+        const { ports, stores, diagnostics } = this.context;
+        const sampleIndex = (this.sampleCount += 1);
+        diagnostics.runIsolated('speech.sample', async () => {
             ports.speech.stop();
-            ports.speech.speak(t('voice.sample'), voice, () => {});
+            // Without an open session, iOS's silent switch mutes speech.
+            await ports.audioSession.open();
+            ports.speech.speak(t('voice.sample'), voice, () => {
+                const isSessionInUse =
+                    sampleIndex !== this.sampleCount ||
+                    stores.liveWorkout.getState().snapshot !== null;
+                if (!isSessionInUse)
+                    diagnostics.runIsolated('audioSession.close', () => ports.audioSession.close());
+            });
         });
     }
 

@@ -1,0 +1,4 @@
+import { createDevicePorts } from '@/device';
+import { startApp } from '@/start';
+
+startApp(createDevicePorts());
