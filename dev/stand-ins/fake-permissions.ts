@@ -21,7 +21,7 @@ export class FakePermissions implements PermissionProvider {
     promptAnswer: PermissionStatus = 'granted';
     settingsOpenCount = 0;
 
-    constructor(public state = createPermissionState('granted')) {}
+    constructor(readonly state = createPermissionState('granted')) {}
 
     async getState(): Promise<PermissionState> {
         return { ...this.state };
