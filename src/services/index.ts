@@ -6,10 +6,13 @@ import { MusicService } from './audio/music';
 import { MusicPreviewService } from './audio/music-preview';
 import { VoiceService } from './audio/voice';
 import { Diagnostics } from './diagnostics';
+import { GpxExportService } from './gpx-export';
 import { HistoryService } from './history';
+import { HistoryRepository } from './history-repository';
 import { PermissionService } from './permissions';
 import { PlaylistService } from './playlist';
 import { createDefaultProfile, ProfileService } from './profile';
+import { createServerServices } from './server-services';
 import { SignalService } from './signal';
 import { ToastService } from './toast';
 import { LiveWorkoutService } from './workout/live-workout';
@@ -26,7 +29,9 @@ export function createServices(ports: Ports) {
     const playlist = new PlaylistService(context, settingsStorage);
     const music = new MusicService(context);
     const voice = new VoiceService(context);
-    const history = new HistoryService(context);
+    const profile = new ProfileService(context, settingsStorage);
+    const repository = new HistoryRepository(context);
+    const history = new HistoryService(context, repository);
     const liveWorkout = new LiveWorkoutService(context, {
         music,
         voice,
@@ -38,17 +43,19 @@ export function createServices(ports: Ports) {
 
     const services = {
         stores,
+        gpxExport: new GpxExportService(context, history),
         history,
         liveWorkout,
         music,
         musicPreview: new MusicPreviewService(context, music, playlist),
         permissions,
         playlist,
-        profile: new ProfileService(context, settingsStorage),
+        profile,
         signal: new SignalService(context),
         summary,
         toast: new ToastService(context),
         voice,
+        ...createServerServices(context, { history, repository, profile }),
         // Ports that screens use as they are.
         crashReporter: ports.crashReporter,
         deviceInfo: ports.deviceInfo,
@@ -60,6 +67,7 @@ export function createServices(ports: Ports) {
     liveWorkout.restoreWorkout();
     summary.closeIfAlreadySaved();
     void permissions.refreshState();
+    services.sync.startSyncing();
     return services;
 }
 
