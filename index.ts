@@ -1,4 +1,5 @@
+import { createBackend } from '@/api';
 import { createDevicePorts } from '@/device';
 import { startApp } from '@/start';
 
-startApp(createDevicePorts());
+startApp({ ...createDevicePorts(), backend: createBackend(process.env.EXPO_PUBLIC_API_URL) });

@@ -41,6 +41,7 @@ export class VirtualPhone {
                 getRedirectUrl: () => 'rubato://health-link',
                 openAuthSession: async () => null,
             },
+            backend: null,
             clock: this.clock,
             crashReporter: { recordError: () => {} },
             deviceInfo: FAKE_DEVICE_INFO,

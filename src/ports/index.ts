@@ -1,4 +1,5 @@
 import type { AudioSession, MusicPlayer, SpeechSynthesizer } from './audio';
+import type { Backend } from './backend';
 import type { Clock } from './clock';
 import type { GameNetwork } from './game-network';
 import type { LocationProvider } from './location';
@@ -24,6 +25,7 @@ import type {
 export interface Ports {
     audioSession: AudioSession;
     authBrowser: AuthBrowser;
+    backend: Backend | null;
     clock: Clock;
     crashReporter: CrashReporter | null;
     deviceInfo: DeviceInfo;

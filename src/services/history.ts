@@ -6,84 +6,79 @@ import {
     type Achievement,
     type Track,
 } from '@rubato/contract';
-import { HistoryStorage } from '@/storage/history-storage';
-import { workoutSchema, type Workout } from '@/workout/workout';
+import { Emitter } from '@/utils/emitter';
+import { storedWorkoutSchema, type Workout } from '@/workout/workout';
 import { tryWrite, type ServiceContext } from './context';
+import type { HistoryRepository } from './history-repository';
+import { createOwnership } from './sync/ownership';
 
-function sortNewestFirst(workouts: Workout[]): Workout[] {
-    return workouts.sort((a, b) => (a.startedAt < b.startedAt ? 1 : -1));
-}
+const textSchema = storedWorkoutSchema.pick({ title: true, notes: true });
 
 /** Saved workouts and achievements. A change returns false if it could not be stored. */
 export class HistoryService {
-    private readonly storage: HistoryStorage;
+    readonly outboxChanges = new Emitter();
 
-    constructor(private readonly context: ServiceContext) {
-        this.storage = new HistoryStorage(context.ports.storage);
-        context.stores.history.setState({
-            workouts: sortNewestFirst(this.storage.readWorkouts()),
-            achievements: this.storage.readAchievements(),
-        });
-    }
+    constructor(
+        private readonly context: ServiceContext,
+        private readonly repository: HistoryRepository,
+    ) {}
 
     findWorkout(id: string): Workout | undefined {
-        return this.context.stores.history.getState().workouts.find((workout) => workout.id === id);
+        return this.repository.findWorkout(id);
     }
 
     readTrack(workout: Workout): Track {
-        return decodeTrack(this.storage.readTrack(workout));
+        return decodeTrack(this.repository.readTrack(workout));
     }
 
     findNewAchievements(workout: Workout): Achievement[] {
-        const earnedCodes = this.context.stores.history
-            .getState()
-            .achievements.map(({ code }) => code);
-        const progress = getAchievementProgress([...this.getWorkoutsWithout(workout), workout]);
+        const { workouts, achievements } = this.context.stores.history.getState();
+        const otherWorkouts = workouts.filter(({ id }) => id !== workout.id);
+        const progress = getAchievementProgress([...otherWorkouts, workout]);
+        const earnedCodes = achievements.map(({ code }) => code);
         return findNewAchievements(workout, progress, earnedCodes);
     }
 
     addWorkout(finished: Workout, track: Track): boolean {
-        const workout: Workout = { ...finished, status: 'saved' };
-        const newAchievements = this.findNewAchievements(workout);
-        return tryWrite(this.context, () => {
-            this.storage.writeTrack(workout, encodeTrack(track));
-            newAchievements.forEach((achievement) => this.storage.writeAchievement(achievement));
-            // Written last: until it exists, a killed app reopens on Summary and can save again.
-            this.putWorkout(workout);
-            this.context.stores.history.setState({ achievements: this.storage.readAchievements() });
-        });
+        const { account, profile } = this.context.stores;
+        const userId = account.getState().account?.id ?? null;
+        const ownership = createOwnership(userId, profile.getState().healthLinked);
+        const achievements = this.findNewAchievements(finished);
+        return this.commitChange(() =>
+            this.repository.insertWorkout(
+                { ...finished, ...ownership, status: 'saved' },
+                encodeTrack(track),
+                achievements.map((achievement) => ({ ...achievement, userId })),
+            ),
+        );
     }
 
-    editWorkout(workout: Workout, text: Pick<Workout, 'title' | 'notes'>): boolean {
+    editWorkout({ id }: Workout, text: Pick<Workout, 'title' | 'notes'>): boolean {
+        // The caller's copy may be stale: a pull can change or delete the workout at any time.
+        const workout = this.findWorkout(id);
+        if (!workout) return false;
         // The later edit wins in the cloud, so this must advance even if the clock was set back.
         const updatedMs = Math.max(
             this.context.ports.clock.getTimeMs(),
             Date.parse(workout.updatedAt) + 1,
         );
-        const edited = workoutSchema.parse({
-            ...workout,
-            ...text,
-            updatedAt: new Date(updatedMs).toISOString(),
-        });
-        return tryWrite(this.context, () => this.putWorkout(edited));
+        const edit = { ...textSchema.parse(text), updatedAt: new Date(updatedMs).toISOString() };
+        const cloudStatus = workout.userId ? 'pending' : 'none';
+        return this.commitChange(() =>
+            this.repository.updateWorkout(workout, { ...edit, cloudStatus }),
+        );
     }
 
-    deleteWorkout(workout: Workout): boolean {
-        return tryWrite(this.context, () => {
-            this.storage.removeWorkout(workout);
-            this.context.stores.history.setState({ workouts: this.getWorkoutsWithout(workout) });
-        });
+    deleteWorkout({ id }: Workout): boolean {
+        const workout = this.findWorkout(id);
+        if (!workout) return true;
+        return this.commitChange(() => this.repository.deleteWorkout(workout, 'pending'));
     }
 
-    private putWorkout(workout: Workout): void {
-        this.storage.writeWorkout(workout);
-        const workouts = sortNewestFirst([workout, ...this.getWorkoutsWithout(workout)]);
-        this.context.stores.history.setState({ workouts });
-    }
-
-    private getWorkoutsWithout({ id }: Workout): Workout[] {
-        return this.context.stores.history
-            .getState()
-            .workouts.filter((workout) => workout.id !== id);
+    private commitChange(write: () => void): boolean {
+        const isStored = tryWrite(this.context, write);
+        this.repository.publishChanges();
+        this.outboxChanges.emit();
+        return isStored;
     }
 }

@@ -2,18 +2,28 @@ import {
     achievementSchema,
     pauseSchema,
     trackChunkSchema,
-    type Achievement,
     type EncodedTrack,
 } from '@rubato/contract';
 import { z } from 'zod';
 import type { KeyValueStore, StorageProvider } from '@/ports/storage';
-import { workoutSchema, type Workout } from '@/workout/workout';
+import {
+    storedWorkoutSchema,
+    workoutSchema,
+    type StoredWorkout,
+    type Workout,
+} from '@/workout/workout';
 import { readRecord, readRecords, removeRecords, writeRecord } from './record';
 
 const WORKOUT_PREFIX = 'workout.';
 const ACHIEVEMENT_PREFIX = 'achievement.';
 
 const pausesSchema = z.array(pauseSchema);
+
+const ownedAchievementSchema = achievementSchema.extend({
+    /** Kept here because the workout that earned it may be deleted. */
+    userId: z.uuid().nullable().default(null),
+});
+export type OwnedAchievement = z.infer<typeof ownedAchievementSchema>;
 
 /** Saved workouts. Tracks are kept apart, in one store a month, and opened only when needed. */
 export class HistoryStorage {
@@ -27,8 +37,8 @@ export class HistoryStorage {
         return readRecords(this.store, WORKOUT_PREFIX, workoutSchema);
     }
 
-    writeWorkout(workout: Workout): void {
-        writeRecord(this.store, WORKOUT_PREFIX + workout.id, workout);
+    writeWorkout(workout: StoredWorkout): void {
+        writeRecord(this.store, WORKOUT_PREFIX + workout.id, storedWorkoutSchema.parse(workout));
     }
 
     /** The track goes first, so that a kill cannot leave positions that no list shows. */
@@ -45,7 +55,7 @@ export class HistoryStorage {
         };
     }
 
-    writeTrack(workout: Workout, { chunks, pauses }: EncodedTrack): void {
+    writeTrack(workout: StoredWorkout, { chunks, pauses }: EncodedTrack): void {
         const store = this.openTrackStore(workout);
         chunks.forEach((chunk, index) => {
             writeRecord(store, `${workout.id}.chunk.${String(index).padStart(5, '0')}`, chunk);
@@ -53,15 +63,15 @@ export class HistoryStorage {
         writeRecord(store, `${workout.id}.pauses`, pauses);
     }
 
-    readAchievements(): Achievement[] {
-        return readRecords(this.store, ACHIEVEMENT_PREFIX, achievementSchema);
+    readAchievements(): OwnedAchievement[] {
+        return readRecords(this.store, ACHIEVEMENT_PREFIX, ownedAchievementSchema);
     }
 
-    writeAchievement(achievement: Achievement): void {
+    writeAchievement(achievement: OwnedAchievement): void {
         writeRecord(this.store, ACHIEVEMENT_PREFIX + achievement.code, achievement);
     }
 
-    private openTrackStore({ startedAt }: Workout): KeyValueStore {
+    private openTrackStore({ startedAt }: StoredWorkout): KeyValueStore {
         return this.storage.openStore(`tracks-${startedAt.slice(0, 'YYYY-MM'.length)}`);
     }
 }

@@ -1,8 +1,9 @@
-import type { Achievement } from '@rubato/contract';
+import type { Account, Achievement, ConfiguredServices } from '@rubato/contract';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { MusicTrack } from '@/ports/music-library';
 import type { PermissionState } from '@/ports/permissions';
 import type { Profile } from '@/workout/profile';
+import type { SendStatus } from '@/workout/send-status';
 import type { Snapshot } from '@/workout/session';
 import type { Workout } from '@/workout/workout';
 
@@ -32,6 +33,22 @@ export interface StoreStates {
     };
     /** Workouts are sorted newest first. */
     history: { workouts: Workout[]; achievements: Achievement[] };
+    account: {
+        /** Null while local-only. */
+        account: Account | null;
+        /** Null until the server has been asked. */
+        services: ConfiguredServices | null;
+        isHealthLinkExpired: boolean;
+    };
+    sync: {
+        isOnline: boolean;
+        pullStatus: 'idle' | 'running' | 'failed';
+        /** These two cover the signed-in account's outbox items. */
+        hasPendingItems: boolean;
+        hasFailedItems: boolean;
+    };
+    /** Messages are sorted newest first. */
+    feedback: { messages: { id: string; text: string; status: SendStatus }[] };
     toast: { message: string | null };
 }
 
@@ -50,6 +67,14 @@ export function createStores(profile: Profile): Stores {
         music: createStoreWith({ track: null, pauseReasons: [], previewRate: null }),
         playlist: createStoreWith({ songs: null, importedTracks: [], pickedTracks: null }),
         history: createStoreWith({ workouts: [], achievements: [] }),
+        account: createStoreWith({ account: null, services: null, isHealthLinkExpired: false }),
+        sync: createStoreWith({
+            isOnline: true,
+            pullStatus: 'idle',
+            hasPendingItems: false,
+            hasFailedItems: false,
+        }),
+        feedback: createStoreWith({ messages: [] }),
         toast: createStoreWith({ message: null }),
     };
 }

@@ -2,9 +2,10 @@ import type { Achievement, Track } from '@rubato/contract';
 import { getDefaultTitle } from '@/locale/workout-text';
 import type { LiveWorkoutStorage } from '@/storage/live-workout-storage';
 import { createFinalTrack } from '@/workout/final-track';
-import type { Workout } from '@/workout/workout';
+import { addSyncStatus, type Workout } from '@/workout/workout';
 import type { ServiceContext } from '../context';
 import type { HistoryService } from '../history';
+import { createOwnership } from '../sync/ownership';
 import { findCountryCode } from './country';
 import type { LiveWorkoutService } from './live-workout';
 
@@ -39,9 +40,9 @@ export class SummaryService {
         );
         const start = { startedAt: new Date(tracker.startMs).toISOString(), utcOffsetMin };
         const endedAt = new Date(tracker.endMs!).toISOString();
-        const workout: Workout = {
+        const workout = addSyncStatus({
             id,
-            userId: null,
+            ...createOwnership(null),
             status: 'finished',
             ...goal,
             ...start,
@@ -54,7 +55,7 @@ export class SummaryService {
             title: getDefaultTitle(goal.activity, start),
             notes: '',
             countryCode: await this.findStartCountry(track),
-        };
+        });
         return { workout, track, newAchievements: this.history.findNewAchievements(workout) };
     }
 

@@ -1,0 +1,11 @@
+export const feedback = {
+    title: 'Feedback',
+    message: 'Your message',
+    length: '{{length}} of {{max}} characters',
+    invalid: 'Write {{min}} to {{max}} characters. This has {{length}}.',
+    attachLog: 'Attach a log',
+    logHint: 'App version and recent events. No positions or personal details.',
+    send: 'Send feedback',
+    thanks: 'Thanks for your feedback.',
+    messages: 'Your messages',
+} as const;
