@@ -1,0 +1,1 @@
+export { MeasurementSettingsScreen as default } from '@/screens/settings/measurements';

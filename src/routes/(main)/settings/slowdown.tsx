@@ -1,0 +1,1 @@
+export { SlowdownSettingsScreen as default } from '@/screens/settings/slowdown';

@@ -1,0 +1,57 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import Footprints from 'lucide-react-native/icons/footprints';
+import { useState } from 'react';
+import { EmptyState } from '@/components/feedback/empty-state';
+import { Screen } from '@/components/layout/screen';
+import { DeleteWorkoutDialog } from '@/components/workout/delete-workout-dialog';
+import { useAppStore } from '@/hooks/use-app-store';
+import { useServices } from '@/hooks/use-services';
+import { t } from '@/locale';
+import type { Workout } from '@/workout/workout';
+import { WorkoutRow } from './components/workout-row';
+
+export function HistoryScreen() {
+    const { history } = useServices();
+    const workouts = useAppStore('history', (state) => state.workouts);
+    const [workoutToDelete, setWorkoutToDelete] = useState<Workout | null>(null);
+    const hasWorkouts = workouts.length > 0;
+
+    function deleteWorkout(workout: Workout): void {
+        setWorkoutToDelete(null);
+        history.deleteWorkout(workout);
+    }
+
+    return (
+        <Screen kind="tab" title={t('common.tabs.history')} hasOwnScrolling={hasWorkouts}>
+            {hasWorkouts ? (
+                <FlashList
+                    data={workouts}
+                    renderItem={({ item }) => (
+                        // Without a key, the list recycles an open row onto another workout.
+                        <WorkoutRow key={item.id} workout={item} onDelete={setWorkoutToDelete} />
+                    )}
+                    keyExtractor={(workout) => workout.id}
+                    maintainVisibleContentPosition={{ disabled: true }}
+                />
+            ) : (
+                <EmptyState
+                    icon={Footprints}
+                    title={t('history.empty')}
+                    action={{
+                        label: t('history.emptyAction'),
+                        onPress: () => router.navigate('/'),
+                    }}
+                />
+            )}
+            {workoutToDelete && (
+                <DeleteWorkoutDialog
+                    isVisible
+                    workoutTitle={workoutToDelete.title}
+                    onConfirm={() => deleteWorkout(workoutToDelete)}
+                    onCancel={() => setWorkoutToDelete(null)}
+                />
+            )}
+        </Screen>
+    );
+}
