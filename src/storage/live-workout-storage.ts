@@ -74,7 +74,7 @@ export class LiveWorkoutStorage {
         return readRecords(this.store, CHUNK_PREFIX, trackChunkSchema)
             .flatMap(decodeChunk)
             .filter((point) => point.t < firstUnsealedMs)
-            .concat(this.unsealedPoints);
+            .concat(decodeChunk(encodeChunk(this.unsealedPoints)));
     }
 
     clear(): void {

@@ -26,7 +26,10 @@ function spreadHeldDistance(points: RecordedPoint[], clock: MovingClock): Record
                     (clock.getMovingTimeS(point.t) - holdTimeS) || 0;
             spread[heldIndex] = {
                 ...held,
-                distanceM: hold.distanceM + fraction * (point.distanceM - hold.distanceM),
+                distanceM: Math.min(
+                    point.distanceM,
+                    hold.distanceM + fraction * (point.distanceM - hold.distanceM),
+                ),
             };
         }
         holdIndex = index;

@@ -10,5 +10,5 @@ export interface Fix extends Omit<AcceptedFix, 'accuracyM'> {
 }
 
 export function interpolateFix(from: AcceptedFix, to: AcceptedFix, t: number): AcceptedFix {
-    return { ...to, ...interpolatePosition(from, to, (t - from.t) / (to.t - from.t)), t };
+    return { ...from, ...interpolatePosition(from, to, (t - from.t) / (to.t - from.t)), t };
 }

@@ -6,7 +6,7 @@ import {
     type Activity,
     type Goal,
 } from '@rubato/contract';
-import { STOP_SPEED_MPS } from './track/stop-detector';
+import { STOP_SPEED_MPS } from './track/slow-interval';
 
 export const DISTANCE_PRESETS = [
     { id: 'mile', distanceM: 1609.344 },

@@ -7,7 +7,7 @@ import {
     type DistancePreset,
     type TargetTimeError,
 } from '../goal';
-import { METERS_PER_UNIT, splitDuration, type DurationParts, type Units } from '../units';
+import { METERS_PER_UNIT, splitDuration, UNITS, type DurationParts, type Units } from '../units';
 import { parseDistance, type DistanceError } from './parse-distance';
 import type { ParseResult } from './parse-quantity';
 
@@ -52,15 +52,22 @@ function getDraftDistance(draft: GoalDraft, units: Units): ParseResult<DistanceE
     return parseDistance(draft.customDistance, units);
 }
 
+/** The simplest text that parses back to exactly `distanceM`. */
+function formatCustomDistance(distanceM: number, units: Units): string {
+    const formatIn = (unit: Units) => String(roundTo(distanceM / METERS_PER_UNIT[unit], 3));
+    const candidates = [formatIn(units), ...UNITS.map((unit) => `${formatIn(unit)} ${unit}`)];
+    return (
+        candidates.find((text) => parseDistance(text, units).value === distanceM) ??
+        `${distanceM} m`
+    );
+}
+
 export function createGoalDraft(goal: Goal, units: Units): GoalDraft {
     const preset = findPreset(goal.targetDistanceM) ?? null;
-    const inUnits = String(roundTo(goal.targetDistanceM / METERS_PER_UNIT[units], 3));
-    const isExact = parseDistance(inUnits, units).value === goal.targetDistanceM;
-    const customDistance = isExact ? inUnits : `${goal.targetDistanceM} m`;
     return {
         activity: goal.activity,
         preset,
-        customDistance: preset ? '' : customDistance,
+        customDistance: preset ? '' : formatCustomDistance(goal.targetDistanceM, units),
         time: createTimeFields(goal.targetTimeS),
         proposedSpeedMps: getTargetSpeedMps(goal),
     };

@@ -2,6 +2,7 @@ export type ParseResult<Error> = { value: number; error: null } | { value: null;
 export type QuantityError = 'empty' | 'notANumber' | 'ambiguousComma' | 'unknownUnit';
 
 const QUANTITY_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)\s*([a-z]*)\.?$/;
+const GROUPING_SPACE_PATTERN = /(\d) (?=\d{3}(\D|$))/g;
 /** "1,000" is one thousand in some countries and one in others. */
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
 
@@ -11,7 +12,11 @@ export function parseQuantity(
     unitFactors: Map<string, number>,
     defaultUnit: string,
 ): ParseResult<QuantityError> {
-    const normalized = text.normalize('NFKC').trim().toLowerCase();
+    const normalized = text
+        .normalize('NFKC')
+        .trim()
+        .toLowerCase()
+        .replace(GROUPING_SPACE_PATTERN, '$1');
     if (normalized === '') return { value: null, error: 'empty' };
     const [, digits, unit] = QUANTITY_PATTERN.exec(normalized) ?? [];
     if (!digits) return { value: null, error: 'notANumber' };

@@ -2,6 +2,8 @@ import { getChordM, type Sample } from './sample';
 
 /** A fit that explains less of the variance than this found only noise. */
 const MIN_EXPLAINED_FRACTION = 0.15;
+/** Keeps the rounding error of a constant speed from looking like a change. */
+const MIN_TOTAL_SQUARES = 0.1;
 
 interface StepFit {
     /** How many values precede the change. */
@@ -18,8 +20,11 @@ function fitStep(values: number[], direction: 1 | -1): StepFit {
     for (let index = 1; index < values.length; index += 1) {
         deviationSum += direction * (mean - values[index - 1]!);
         const explained = (deviationSum ** 2 * values.length) / (index * (values.length - index));
-        const explainedFraction = explained / totalSquares;
-        if (deviationSum > 0 && explainedFraction > best.explainedFraction) {
+        const explainedFraction = explained / Math.max(MIN_TOTAL_SQUARES, totalSquares);
+        // One wild step at the stationary end must not pass for the change.
+        const stationaryCount = direction === 1 ? index : values.length - index;
+        const isCandidate = deviationSum > 0 && stationaryCount >= Math.min(6, values.length / 4);
+        if (isCandidate && explainedFraction > best.explainedFraction) {
             best = { index, explainedFraction };
         }
     }

@@ -1,7 +1,8 @@
+import { maxBy } from 'es-toolkit/array';
 import type { Offset } from '../geo';
 import { findSpeedChange } from './change-point';
 import { getChordM, type Sample } from './sample';
-import { STOP_SPEED_MPS } from './stop-detector';
+import { STOP_SPEED_MPS } from './slow-interval';
 
 export const MIN_DEPARTURE_M = 10;
 const DEPARTURE_PER_ACCURACY = 1.5;
@@ -33,8 +34,10 @@ export class DepartureDetector {
         const sinceStop = samples.filter((sample) => sample.timeS >= this.stopTimeS);
         return (
             findSpeedChange(sinceStop, 1) ??
-            sinceStop.findLast((sample) => getChordM(sample, latest) >= radiusM) ??
-            samples.at(-2)!
+            maxBy(
+                sinceStop.slice(0, -1),
+                (sample) => getChordM(sample, latest) + STOP_SPEED_MPS * sample.timeS,
+            )!
         );
     }
 

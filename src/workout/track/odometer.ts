@@ -1,5 +1,6 @@
 import { clamp } from '@/utils/math';
 import { ChordNoise } from './chord-noise';
+import { OpenSpan } from './open-span';
 import { getChordM, isAfterSignalGap, type Sample } from './sample';
 import { createSpan, getBendCorrectionM, type Span } from './span';
 
@@ -8,17 +9,15 @@ const SPEED_WINDOW_SPANS = 8;
 const RESTART_SPEED_WEIGHT = 2;
 /** The noise ratio at which raw steps and corrected chords count equally: 1% of the speed. */
 const NEGLIGIBLE_NOISE_RATIO = 0.01 ** 2;
+/** Above this noise ratio, steps reverse direction even while moving. */
+const REVERSING_NOISE_RATIO = 0.01;
+const JITTER_HOLD_S = 4;
 /** Beyond this, reflections throw positions far enough that the receiver's speed is better. */
 const POOR_ACCURACY_M = 20;
 
 /** 8 m at an accuracy of 7 m, 16 m at 16 m, and 42 m at 30 m. */
 function getNominalSpanM(accuracyM: number): number {
     return 6 + accuracyM ** 2 / 25;
-}
-
-/** Receivers read low, by up to a tenth plus 0.2 m/s. */
-function getMaxStepM({ fix, stepM, stepS }: Sample): number {
-    return fix.speedMps ? (1.1 * fix.speedMps + 0.2) * stepS : stepM;
 }
 
 /**
@@ -31,14 +30,14 @@ export class Odometer {
     cruiseSpeedMps = 0;
     private speedWeight = 0;
     private closedM = 0;
-    private openSpan!: { start: Sample; pathM: number; maxPathM: number };
+    private openSpan!: OpenSpan;
     private previousSpan: Span | null = null;
     private readonly noise = new ChordNoise();
 
     /** Continues from `sample.odometerM`, keeping what was learnt. Call it before `addSample`. */
     restartAt(sample: Sample): void {
         this.closedM = sample.odometerM;
-        this.openSpan = { start: sample, pathM: 0, maxPathM: 0 };
+        this.openSpan = new OpenSpan(sample);
         this.speedWeight = Math.min(this.speedWeight, RESTART_SPEED_WEIGHT);
         this.previousSpan = null;
     }
@@ -53,23 +52,28 @@ export class Odometer {
         const { start } = this.openSpan;
         const chordM = getChordM(start, sample);
         const accuracyM = Math.max(start.fix.accuracyM, sample.fix.accuracyM);
-        this.openSpan.pathM += sample.stepM;
-        this.openSpan.maxPathM += getMaxStepM(sample);
+        this.openSpan.addSample(sample);
 
-        if (this.isSpanComplete(chordM, sample.timeS - start.timeS, accuracyM)) {
+        if (this.isSpanComplete(chordM, sample.timeS, accuracyM)) {
             this.closeSpan(createSpan(start, sample, this.previousSpan), accuracyM);
-            this.openSpan = { start: sample, pathM: 0, maxPathM: 0 };
+            this.openSpan = this.openSpan.createNext();
             sample.odometerM = this.closedM;
         } else {
             sample.odometerM = this.closedM + this.getOpenSpanLengthM(chordM, accuracyM);
         }
     }
 
-    private isSpanComplete(chordM: number, durationS: number, accuracyM: number): boolean {
+    private isSpanComplete(chordM: number, timeS: number, accuracyM: number): boolean {
+        const { start, lastReversalS } = this.openSpan;
         const nominalM = getNominalSpanM(accuracyM);
-        if (!this.previousSpan) return chordM >= nominalM;
+        if (chordM >= 2 * nominalM) return true;
+        // Reversals that the known noise cannot explain suggest jitter around a stop.
+        const isJittering =
+            timeS - lastReversalS < JITTER_HOLD_S && this.noise.ratio < REVERSING_NOISE_RATIO;
+        if (isJittering) return false;
         // Closing on the chord's own length would select the fixes that noise threw furthest.
-        return this.cruiseSpeedMps * durationS >= nominalM || chordM >= 2 * nominalM;
+        const expectedM = this.previousSpan ? this.cruiseSpeedMps * (timeS - start.timeS) : chordM;
+        return expectedM >= nominalM;
     }
 
     private closeSpan(span: Span, accuracyM: number): void {
@@ -88,9 +92,11 @@ export class Odometer {
     }
 
     private getOpenSpanLengthM(chordM: number, accuracyM: number): number {
-        const { pathM, maxPathM } = this.openSpan;
+        const { pathM, receiverLimitM, reversalCount } = this.openSpan;
         const correctedM = chordM * Math.sqrt(1 - this.noise.ratio);
-        if (accuracyM > POOR_ACCURACY_M) return clamp(maxPathM, correctedM - accuracyM, correctedM);
+        if (accuracyM > POOR_ACCURACY_M)
+            return clamp(receiverLimitM, correctedM - accuracyM, correctedM);
+        if (reversalCount > 1) return correctedM;
         return pathM + this.getChordWeight() * (correctedM - pathM);
     }
 }

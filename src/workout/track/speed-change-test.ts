@@ -1,6 +1,6 @@
 import { clamp } from '@/utils/math';
 import type { StepSpeed } from './step-speed-meter';
-import { STOP_SPEED_MPS } from './stop-detector';
+import { STOP_SPEED_MPS } from './slow-interval';
 
 /** Half of the 20% change that the test is designed to catch soonest. */
 const TOLERANCE = 0.1;

@@ -1,26 +1,13 @@
 import { findSpeedChange } from './change-point';
 import { RobustVariance } from './robust-variance';
 import { getChordM, isAfterSignalGap, type Sample } from './sample';
+import { STOP_SPEED_MPS, type SlowInterval } from './slow-interval';
 
-export const STOP_SPEED_MPS = 0.5;
-export const STOP_DURATION_S = 10;
+const STOP_DURATION_S = 10;
 
-/** Below a half, because a U-turn halves the extent of a path. */
-const SLOW_FRACTION = 0.45;
 const MARGIN_PER_JITTER = 5;
 const OPEN_SKY_ACCURACY_M = 7;
 const JITTER_WINDOW_SAMPLES = 30;
-
-/** The latest samples, over which the position has stayed in one small area. */
-export interface SlowInterval {
-    start: Sample;
-    durationS: number;
-    /** The furthest that any of its samples is from the latest one. */
-    extentM: number;
-    pathM: number;
-    /** The distance by the receiver's own speed; infinite if it reports none. */
-    receiverM: number;
-}
 
 /** Decides when someone has stopped. The noisier the fixes, the longer it waits to be sure. */
 export class StopDetector {
@@ -35,40 +22,14 @@ export class StopDetector {
         this.previousSpeedMps = speedMps;
     }
 
-    /** The trailing interval that falls furthest short of the cruising speed, if any does. */
-    findSlowInterval(samples: Sample[], cruiseSpeedMps: number): SlowInterval | null {
-        const latest = samples.at(-1)!;
-        const slowSpeedMps = Math.max(STOP_SPEED_MPS, SLOW_FRACTION * cruiseSpeedMps);
-        let interval: SlowInterval | null = null;
-        let maxDeficitM = 0;
-        let extentM = 0;
-        let pathM = 0;
-        // Some Android phones report speed 0 on every fix, to mean unknown.
-        let receiverM = samples.some(({ fix }) => fix.speedMps) ? 0 : Infinity;
-        for (let index = samples.length - 1; index > 0; index -= 1) {
-            if (isAfterSignalGap(samples[index]!)) break;
-            const { fix, stepM, stepS } = samples[index]!;
-            const start = samples[index - 1]!;
-            const durationS = (latest.fix.t - start.fix.t) / 1000;
-            extentM = Math.max(extentM, getChordM(start, latest));
-            pathM += stepM;
-            receiverM += fix.speedMps === null ? stepM : fix.speedMps * stepS;
-            const deficitM = slowSpeedMps * durationS - Math.min(extentM, receiverM);
-            if (deficitM > maxDeficitM) {
-                maxDeficitM = deficitM;
-                interval = { start, durationS, extentM, pathM, receiverM };
-            }
-            if (deficitM < maxDeficitM - 3 * latest.fix.accuracyM) break;
-        }
-        return interval;
-    }
-
     /** The sample at which the stop began, once `interval` proves that there is one. */
     confirmStop(samples: Sample[], interval: SlowInterval, cruiseSpeedMps: number): Sample | null {
         const { start, durationS } = interval;
         const latest = samples.at(-1)!;
         const maxCoveredM = this.getMaxCoveredM(interval, latest.fix.accuracyM, cruiseSpeedMps);
         if (durationS < STOP_DURATION_S || maxCoveredM >= STOP_SPEED_MPS * durationS) return null;
+        // A short stop followed by one clear step also averages under the stop speed.
+        if (latest.stepM > STOP_SPEED_MPS * latest.stepS + this.getNoiseM(interval)) return null;
         if (start === samples[0] || isAfterSignalGap(start)) return start;
 
         const nearby = samples.filter(
@@ -78,15 +39,19 @@ export class StopDetector {
         return latest.fix.t - stop.fix.t >= STOP_DURATION_S * 1000 ? stop : null;
     }
 
+    /** Zero for a straight, noise-free path. */
+    private getNoiseM({ pathM, extentM }: SlowInterval): number {
+        return pathM - extentM + MARGIN_PER_JITTER * Math.sqrt(this.jitterVariance.value);
+    }
+
     /** An upper bound on the ground truly covered during `interval`. */
     private getMaxCoveredM(
         interval: SlowInterval,
         accuracyM: number,
         cruiseSpeedMps: number,
     ): number {
-        const { extentM, pathM, receiverM } = interval;
-        const jitterM = MARGIN_PER_JITTER * Math.sqrt(this.jitterVariance.value);
-        const uncertaintyM = Math.min(accuracyM, pathM - extentM + jitterM);
+        const { extentM, receiverM } = interval;
+        const uncertaintyM = Math.min(accuracyM, this.getNoiseM(interval));
         // Noise can make a slow walk look like a stop, but hardly a run.
         const marginM = uncertaintyM / Math.max(STOP_SPEED_MPS, cruiseSpeedMps || 1);
 

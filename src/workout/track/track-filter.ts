@@ -3,6 +3,7 @@ import { CurrentSpeed } from './current-speed';
 import { DepartureDetector, getDepartureRadiusM, MIN_DEPARTURE_M } from './departure-detector';
 import { Odometer } from './odometer';
 import { createSample, getChordM, isAfterSignalGap, type Sample } from './sample';
+import { findSlowInterval, resemblesStop } from './slow-interval';
 import { StepSpeedMeter, type StepSpeed } from './step-speed-meter';
 import { StopDetector } from './stop-detector';
 
@@ -79,7 +80,7 @@ export class TrackFilter {
         this.stopDetector.addSample(sample);
 
         const { cruiseSpeedMps } = this.odometer;
-        const interval = this.stopDetector.findSlowInterval(this.samples, cruiseSpeedMps);
+        const interval = findSlowInterval(this.samples, cruiseSpeedMps);
         const anchor =
             interval && this.stopDetector.confirmStop(this.samples, interval, cruiseSpeedMps);
         if (anchor) {
@@ -93,7 +94,8 @@ export class TrackFilter {
 
         // Published distance cannot be taken back, so what may be a stop earns only a straight line.
         this.mayBeStopped =
-            interval !== null && interval.extentM < 1.5 * getDepartureRadiusM(sample);
+            interval !== null &&
+            resemblesStop(interval, cruiseSpeedMps, getDepartureRadiusM(sample));
         const from = interval && this.mayBeStopped ? interval.start : sample;
         this.publishDistance(Math.min(sample.odometerM, from.odometerM + getChordM(from, sample)));
 

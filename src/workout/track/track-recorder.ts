@@ -67,13 +67,12 @@ export class TrackRecorder {
         const previous = this.lastFix;
         this.lastFix = fix;
         const pause = this.clock.findLatestPause(fix.t);
-        if (!previous || pause?.kind !== 'manual' || fix.t - previous.t > MAX_INTERPOLATION_MS)
-            return [fix];
+        if (!previous || pause?.kind !== 'manual') return [fix];
+        const canInterpolate = fix.t - previous.t <= MAX_INTERPOLATION_MS;
         // A fix at the very instant of Resume may have arrived first, and been dropped as paused.
         const edges = [...new Set([pause.startMs, pause.endMs])]
-            .filter(
-                (edgeMs) => edgeMs >= previous.t && edgeMs > this.lastRecordedMs && edgeMs < fix.t,
-            )
+            .filter((edgeMs) => edgeMs === previous.t || (canInterpolate && edgeMs > previous.t))
+            .filter((edgeMs) => edgeMs > this.lastRecordedMs && edgeMs < fix.t)
             .map((edgeMs) => interpolateFix(previous, fix, edgeMs));
         return [...edges, fix];
     }
