@@ -1,4 +1,5 @@
 import { Button } from '@/components/buttons/button';
+import { UnsavedChangesGuard } from '@/components/feedback/unsaved-changes-guard';
 import { MeasurementFields } from '@/components/forms/measurement-fields';
 import { useMeasurementsForm } from '@/components/forms/use-measurements-form';
 import { VoicePicker } from '@/components/forms/voice-picker';
@@ -23,6 +24,7 @@ export function ProfileStep({ onDone }: { onDone: () => void }) {
         >
             <MeasurementFields form={form} />
             <VoicePicker />
+            <UnsavedChangesGuard hasChanges={form.weightText !== '' && form.hasChanges} />
         </Screen>
     );
 }
