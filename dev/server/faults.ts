@@ -14,14 +14,16 @@ const faultsSchema = z.strictObject({
 });
 export type Faults = z.infer<typeof faultsSchema>;
 
+export const NO_FAULTS: Faults = {
+    delayMs: 0,
+    isServerFailing: false,
+    isDroppingResponses: false,
+    isHealthServiceFailing: false,
+};
+
 /** The router serves `/dev/faults`, and applies the faults to every other request. */
 export function createFaultInjector({ health }: StandIns) {
-    const faults: Faults = {
-        delayMs: 0,
-        isServerFailing: false,
-        isDroppingResponses: false,
-        isHealthServiceFailing: false,
-    };
+    const faults = { ...NO_FAULTS };
 
     function setFaults(changes: Partial<Faults>): void {
         Object.assign(faults, changes);

@@ -1,7 +1,7 @@
+import { APP_REDIRECT_URL } from '@rubato/contract';
 import cors from 'cors';
 import { parseConfig } from '../../server/src/config/config';
 import type { Environment } from '../../server/src/config/settings';
-import { APP_REDIRECT_URL } from '../../server/src/health/settings';
 import { startServer, type ServerOptions } from '../../server/src/start-server';
 import { signInByMail } from './api-client';
 import { AUTH_RETURN_PATH, createControlRouter } from './control-routes';

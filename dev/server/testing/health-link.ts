@@ -1,14 +1,15 @@
-import { healthLinkFinishResponseSchema, healthLinkStartResponseSchema } from '@rubato/contract';
-import { APP_REDIRECT_URL } from '../../../server/src/health/settings';
+import {
+    APP_REDIRECT_URL,
+    healthLinkFinishResponseSchema,
+    healthLinkStartResponseSchema,
+} from '@rubato/contract';
 import type { SignedInClient } from '../api-client';
 
-/** Starts a link and submits the consent page as a browser does. Returns the callback URL. */
-export async function authorizeHealthLink(
-    client: SignedInClient,
-    { decision = 'allow', redirectUrl = APP_REDIRECT_URL } = {},
+/** Submits the consent page as a browser does. Returns the callback URL. */
+export async function submitConsentPage(
+    authorizationUrl: string,
+    decision: string,
 ): Promise<string | null> {
-    const { body } = await client.post('/health/link/start', { redirectUrl });
-    const { authorizationUrl } = healthLinkStartResponseSchema.parse(body);
     const page = await (await fetch(authorizationUrl)).text();
     const action = page.match(/action="([^"]+)"/)?.[1];
     if (!action) throw new Error(`The consent page has no form: ${page}`);
@@ -18,6 +19,16 @@ export async function authorizeHealthLink(
         redirect: 'manual',
     });
     return response.headers.get('location');
+}
+
+/** Starts a link and submits its consent page. Returns the callback URL. */
+export async function authorizeHealthLink(
+    client: SignedInClient,
+    { decision = 'allow', redirectUrl = APP_REDIRECT_URL } = {},
+): Promise<string | null> {
+    const { body } = await client.post('/health/link/start', { redirectUrl });
+    const { authorizationUrl } = healthLinkStartResponseSchema.parse(body);
+    return submitConsentPage(authorizationUrl, decision);
 }
 
 /** Returns the healthToken. */

@@ -1,7 +1,6 @@
+import { APP_REDIRECT_URL } from '@rubato/contract';
 import { z } from 'zod';
 import { createParsedSchema, serviceUrlSchema } from '../config/settings';
-
-export const APP_REDIRECT_URL = 'rubato://health-link';
 
 export const healthSettingsSchema = z.object({
     HEALTH_FHIR_URL: serviceUrlSchema,

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { workoutSummarySchema } from '../workout';
 
+/** Fixed, because the server and the health service accept only a URL that they have on record. */
+export const APP_REDIRECT_URL = 'rubato://health-link';
+
 export const healthLinkStartRequestSchema = z.object({
     /** The app's own link. It must be on the server's allowlist. */
     redirectUrl: z.url().max(512),
