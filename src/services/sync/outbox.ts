@@ -24,8 +24,7 @@ export interface OutboxItem {
 
 function isPermanentFailure(error: unknown): boolean {
     const code = getErrorCode(error);
-    if (!code || code === 'unreachable' || code === 'rateLimited' || code === 'unauthorized')
-        return false;
+    if (!code || code === 'unreachable' || code === 'rateLimited') return false;
     return API_ERROR_STATUSES[code] < 500;
 }
 
@@ -99,6 +98,8 @@ export class Outbox {
     }
 
     private recordFailure(item: OutboxItem, error: unknown): void {
+        // The session has ended or been replaced, and either starts another pass.
+        if (getErrorCode(error) === 'unauthorized') return;
         if (isPermanentFailure(error) || this.schedule.isLastAttempt(item.key)) {
             this.context.diagnostics.runIsolated('storage.write', () => item.setStatus('failed'));
             this.schedule.removeKey(item.key);

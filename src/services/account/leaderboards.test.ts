@@ -1,0 +1,18 @@
+import { startSyncScene } from '../../../test/support/sync-phone';
+
+async function connectWithProof(proof) {
+    const gameNetwork = { name: 'gameCenter', requestProof: async () => proof };
+    const scene = await startSyncScene({ ports: { gameNetwork } });
+    await scene.phone.services.leaderboards.connectGameNetwork();
+    return scene.server.listCalls('connectGameNetwork');
+}
+
+test('sends at most 1,000 friends of a player', async () => {
+    const friendIds = Array.from({ length: 1500 }, (_, index) => `player-${index}`);
+    const [call] = await connectWithProof({ network: 'gameCenter', friendIds });
+    expect(call.args[0].friendIds).toHaveLength(1000);
+});
+
+test('sends nothing if the player cancels', async () => {
+    expect(await connectWithProof(null)).toEqual([]);
+});

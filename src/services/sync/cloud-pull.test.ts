@@ -1,0 +1,106 @@
+import { MemoryStorage } from '../../../dev/stand-ins/memory-storage';
+import { flushPromises, startSyncScene } from '../../../test/support/sync-phone';
+
+async function startTwoPhones() {
+    const scene = await startSyncScene();
+    const id = await scene.phone.saveWorkout({ startedAt: '2026-05-01T23:10:00.000Z' });
+    const { phone: otherPhone } = await startSyncScene({ server: scene.server });
+    return { ...scene, id, otherPhone };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('brings history, tracks and achievements to a new phone', async () => {
+    const { phone, otherPhone, id } = await startTwoPhones();
+    const workout = phone.findWorkout(id);
+    expect(otherPhone.getState('history')).toEqual(phone.getState('history'));
+    expect(otherPhone.getState('history').achievements).toMatchObject([{ code: 'nightOwl' }]);
+    expect(otherPhone.services.history.readTrack(workout)).toEqual(
+        phone.services.history.readTrack(workout),
+    );
+});
+
+test('lets the later of two edits win, whichever is sent first', async () => {
+    const { phone, otherPhone, id, listCloudSummaries } = await startTwoPhones();
+    await phone.setOnline(false);
+    await phone.editWorkout(id, 'Earlier');
+    await otherPhone.advanceSeconds(5);
+    await otherPhone.editWorkout(id, 'Later');
+    await phone.setOnline(true);
+
+    expect(phone.findWorkout(id)).toMatchObject({ title: 'Later', syncStatus: 'sent' });
+    expect(listCloudSummaries()).toMatchObject([{ title: 'Later' }]);
+});
+
+test('lets a deletion win over a later edit', async () => {
+    const { phone, otherPhone, id } = await startTwoPhones();
+    await otherPhone.deleteWorkout(id);
+    await phone.editWorkout(id, 'Edited');
+    expect(phone.listWorkouts()).toEqual([]);
+});
+
+test('does not download a workout whose deletion is still waiting', async () => {
+    const { phone, failCalls } = await startSyncScene();
+    failCalls('beforeRequest', 'internalError', ({ name }) => name === 'deleteWorkout');
+    await phone.deleteWorkout(await phone.saveWorkout());
+    await phone.relaunchApp();
+    expect(phone.listWorkouts()).toEqual([]);
+});
+
+test('keeps the earliest achievement', async () => {
+    const { server, phone } = await startSyncScene();
+    const { phone: otherPhone } = await startSyncScene({ server });
+    await phone.saveWorkout({ startedAt: '2026-06-01T23:10:00.000Z' });
+    await otherPhone.saveWorkout({ startedAt: '2026-05-01T23:10:00.000Z' });
+    await phone.relaunchApp();
+    expect(phone.getState('history').achievements).toMatchObject([
+        { earnedAt: '2026-05-01T23:10:00.000Z' },
+    ]);
+});
+
+test('skips a workout that fails to download, and gets it on the next pull', async () => {
+    const { server, phone, failCalls } = await startSyncScene();
+    const badId = await phone.saveWorkout();
+    const goodId = await phone.saveWorkout();
+    failCalls('beforeRequest', 'unreachable', ({ args }) => args[0] === badId);
+    const { phone: otherPhone } = await startSyncScene({ server });
+    expect(otherPhone.listWorkouts()).toMatchObject([{ id: goodId }]);
+    expect(otherPhone.getState('sync').pullStatus).toBe('failed');
+
+    server.beforeRequest = () => {};
+    await otherPhone.services.sync.syncNow();
+    expect(otherPhone.listWorkouts()).toHaveLength(2);
+    expect(otherPhone.getState('sync').pullStatus).toBe('idle');
+});
+
+test('asks only for changes after the last pull', async () => {
+    const { server, otherPhone } = await startTwoPhones();
+    await otherPhone.relaunchApp();
+    expect(server.listCalls('fetchChanges').at(-1).args).toEqual(['1']);
+});
+
+test('opens no track store on a launch with nothing to send', async () => {
+    const { phone } = await startTwoPhones();
+    const openStore = jest.spyOn(MemoryStorage.prototype, 'openStore');
+    await phone.relaunchApp();
+    expect(openStore).toHaveBeenCalledWith('history');
+    expect(openStore).not.toHaveBeenCalledWith(expect.stringContaining('tracks'));
+});
+
+test('uploads and restores many workouts without rebuilding the list for each', async () => {
+    const workoutCount = 250;
+    const first = await startSyncScene({ email: null });
+    const second = await startSyncScene({ server: first.server, email: null });
+    for (let index = 0; index < workoutCount; index += 1)
+        await first.phone.saveWorkout({ movingTimeS: 5 });
+    const handleListChange = jest.fn();
+    first.phone.services.stores.history.subscribe(handleListChange);
+    second.phone.services.stores.history.subscribe(handleListChange);
+
+    await first.signIn();
+    first.phone.services.sync.uploadLocalWorkouts();
+    await flushPromises();
+    await second.signIn();
+    expect(second.phone.listWorkouts()).toHaveLength(workoutCount);
+    expect(handleListChange.mock.calls.length).toBeLessThan(10);
+});
