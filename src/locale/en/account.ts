@@ -1,5 +1,6 @@
 export const account = {
     title: 'Account',
+    signInPrompt: 'Sign in to back up your workouts',
     sessionExpired: 'You’ve been signed out. Your workouts are safe on this phone.',
     localOnly: {
         title: 'Local-only',
@@ -17,6 +18,7 @@ export const account = {
         invalidCode: 'Enter the {{length}} digits from the email.',
         resendCode: 'Send a new code',
         codeResent: 'A new code is on its way.',
+        signedInAs: 'Signed in as {{email}}',
         changeEmail: 'Use another email',
     },
     upload: {

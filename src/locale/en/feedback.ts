@@ -5,7 +5,7 @@ export const feedback = {
     invalid: 'Write {{min}} to {{max}} characters. This has {{length}}.',
     attachLog: 'Attach a log',
     logHint: 'App version and recent events. No positions or personal details.',
-    send: 'Send feedback',
+    send: 'Send',
     thanks: 'Thanks for your feedback.',
     messages: 'Your messages',
 } as const;

@@ -8,6 +8,8 @@ export const health = {
     },
     sharedData:
         'It gets the activity, time, distance and calories, never your route. What was sent stays there if you unlink or delete the workout.',
+    send: 'Send to health service',
+    resend: 'Resend to health service',
     link: 'Link',
     linkAgain: 'Link again',
     unlink: 'Unlink',

@@ -7,8 +7,8 @@ export const sync = {
         leaderboardStatus: 'Leaderboards',
         healthStatus: 'Health service',
     },
-    send: 'Send',
     resend: 'Resend',
+    syncNow: 'Sync now',
     tryAgain: 'Try again',
     loading: 'Loading',
     loadFailed: 'Couldn’t load this',
@@ -22,7 +22,7 @@ export const sync = {
         online: 'Submitted when you save',
     },
     states: {
-        upToDate: { title: 'Up to date', body: 'This phone and your cloud copy match.' },
+        upToDate: { title: 'Up to date', body: 'This account’s workouts are backed up.' },
         pulling: { title: 'Syncing', body: 'Bringing your workouts from the cloud.' },
         pending: { title: 'Sending', body: 'Rubato keeps trying by itself.' },
         offline: { title: 'You’re offline', body: 'Syncing carries on when you’re back online.' },

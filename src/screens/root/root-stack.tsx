@@ -20,6 +20,9 @@ export function RootStack() {
             <Stack.Protected guard={status === 'finished'}>
                 <Stack.Screen name="summary" />
             </Stack.Protected>
+            <Stack.Protected guard={!status}>
+                <Stack.Screen name="sign-in" />
+            </Stack.Protected>
         </Stack>
     );
 }

@@ -10,6 +10,7 @@ import { useServices } from '@/hooks/use-services';
 import { t } from '@/locale';
 import type { FinishedWorkout } from '@/services/workout/summary';
 import { GapChartCard } from './components/gap-chart-card';
+import { SubmissionCard } from './components/submission-card';
 import { SummaryActions } from './components/summary-actions';
 
 export function SummaryScreen() {
@@ -40,6 +41,7 @@ export function SummaryScreen() {
                     />
                 </Card>
             ))}
+            <SubmissionCard />
         </Screen>
     );
 }

@@ -1,0 +1,40 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+import { getErrorText } from '@/locale/error-text';
+import { useAppStore } from './use-app-store';
+
+export interface RemoteData<Data> {
+    /** Null until the first success. It stays on view if a later load fails. */
+    data: Data | null;
+    errorText: string | null;
+    isOnline: boolean;
+    reloadData: () => Promise<void>;
+}
+
+/** Loads when the screen gains focus and on reconnecting. `fetchData` must be memoised. */
+export function useRemoteData<Data>(fetchData: () => Promise<Data>): RemoteData<Data> {
+    const isOnline = useAppStore('sync', (state) => state.isOnline);
+    const [data, setData] = useState<Data | null>(null);
+    const [errorText, setErrorText] = useState<string | null>(null);
+    const latestRequest = useRef<Promise<Data>>(null);
+
+    const reloadData = useCallback(async () => {
+        const request = fetchData();
+        latestRequest.current = request;
+        setErrorText(null);
+        try {
+            const response = await request;
+            if (request === latestRequest.current) setData(response);
+        } catch (error) {
+            if (request === latestRequest.current) setErrorText(getErrorText(error));
+        }
+    }, [fetchData]);
+
+    useFocusEffect(
+        useCallback(() => {
+            if (isOnline) void reloadData();
+        }, [isOnline, reloadData]),
+    );
+
+    return { data, errorText, isOnline, reloadData };
+}
