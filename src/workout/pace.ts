@@ -4,8 +4,6 @@ import { getTargetSpeedMps } from './goal';
 export const GRACE_PERIOD_S = 60;
 export const ON_PACE_TOLERANCE_S = 3;
 
-/** Near the end, a small gap would otherwise call for an absurd speed. */
-const MIN_CATCH_UP_S = 60;
 const MAX_CATCH_UP_FACTOR = 1.25;
 
 export interface PaceSample {
@@ -30,13 +28,6 @@ export function getBehindS(goal: Goal, { distanceM, movingTimeS }: PaceSample): 
 
 export function getAverageSpeedMps({ distanceM, movingTimeS }: PaceSample): number | null {
     return movingTimeS > 0 ? distanceM / movingTimeS : null;
-}
-
-/** The speed that closes the gap by the target time, or within a minute if that is later. */
-export function getNeededSpeedMps(goal: Goal, { distanceM, movingTimeS }: PaceSample): number {
-    const deficitM = getExpectedDistanceM(goal, movingTimeS) - distanceM;
-    const remainingS = Math.max(MIN_CATCH_UP_S, goal.targetTimeS - movingTimeS);
-    return getTargetSpeedMps(goal) + deficitM / remainingS;
 }
 
 /** The speed that finishes exactly on the target time, or null once that is out of reach. */

@@ -2,7 +2,7 @@ import type { Goal, RecordedPoint } from '@rubato/contract';
 import { CalorieCounter } from './calories';
 import { interpolateFix, type Fix } from './fix';
 import { MovingClock, type LivePause } from './moving-clock';
-import { getBehindS, getNeededSpeedMps, type PaceSample } from './pace';
+import { getBehindS, type PaceSample } from './pace';
 import type { LiveStatus, Progress } from './progress';
 import { RecentPace } from './recent-pace';
 import { TrackRecorder, type Recording } from './track/track-recorder';
@@ -107,7 +107,7 @@ export class Tracker {
 
         const sample = this.getJudgedSample();
         if (!this.clock.findPauseAt(point.t)) this.calorieCounter.addPoint(sample);
-        if (step) this.recentPace.addStep(step, getNeededSpeedMps(this.goal, sample));
+        if (step) this.recentPace.addStep(step, this.goal, sample);
         else this.recentPace.clearEvidence();
         this.finishIfAtTarget();
         return point;

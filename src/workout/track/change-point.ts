@@ -4,6 +4,8 @@ import { getChordM, type Sample } from './sample';
 const MIN_EXPLAINED_FRACTION = 0.15;
 /** Keeps the rounding error of a constant speed from looking like a change. */
 const MIN_TOTAL_SQUARES = 0.1;
+/** The mixes of position and receiver speed to try. The first wins a tie. */
+const RECEIVER_WEIGHTS = [0, 0.75, 1];
 
 interface StepFit {
     /** How many values precede the change. */
@@ -40,11 +42,19 @@ export function findSpeedChange(samples: Sample[], direction: 1 | -1): Sample | 
         const approachM = getChordM(samples[index]!, movingEnd) - getChordM(sample, movingEnd);
         return (direction * approachM) / sample.stepS;
     });
-    const receiverSpeeds = steps.map((sample, index) => sample.fix.speedMps ?? stepSpeeds[index]!);
-    const positionFit = fitStep(stepSpeeds, direction);
-    const receiverFit = fitStep(receiverSpeeds, direction);
-    // The receiver's speed is about a second late, so positions win a near tie.
-    const isReceiverBetter = receiverFit.explainedFraction > 1.01 * positionFit.explainedFraction;
-    const fit = isReceiverBetter ? receiverFit : positionFit;
+    const receiverSpeeds = steps.map((sample, index) => {
+        // The receiver reports speed about a second late.
+        const next = steps[index + 1];
+        return (next && next.stepS < 1.5 ? next : sample).fix.speedMps ?? stepSpeeds[index]!;
+    });
+    const fits = RECEIVER_WEIGHTS.map((weight) =>
+        fitStep(
+            stepSpeeds.map((speed, index) => speed + weight * (receiverSpeeds[index]! - speed)),
+            direction,
+        ),
+    );
+    const fit = fits.reduce((best, next) =>
+        next.explainedFraction > best.explainedFraction + 0.001 ? next : best,
+    );
     return fit.explainedFraction >= MIN_EXPLAINED_FRACTION ? samples[fit.index] : undefined;
 }

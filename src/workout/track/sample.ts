@@ -3,6 +3,8 @@ import { getDistanceM, getOffset, type Offset } from '../geo';
 
 /** No accepted fix for this long means that the signal is lost. */
 export const SIGNAL_TIMEOUT_S = 20;
+/** What a phone typically reports with nothing overhead. */
+export const OPEN_SKY_ACCURACY_M = 7;
 
 /** An accepted fix on a local plane, with the step that led to it. */
 export interface Sample extends Offset {

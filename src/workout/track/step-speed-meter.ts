@@ -1,7 +1,8 @@
 import { RobustVariance } from './robust-variance';
-import type { Sample } from './sample';
+import { OPEN_SKY_ACCURACY_M, type Sample } from './sample';
 
-const RECEIVER_WEIGHT = 0.55;
+/** At this accuracy, a step and the receiver's speed count equally. */
+const EQUAL_WEIGHT_ACCURACY_M = 6;
 const BIAS_WINDOW_S = 180;
 const NOISE_BLOCK_S = 5;
 const NOISE_WINDOW_BLOCKS = 90;
@@ -25,20 +26,24 @@ export class StepSpeedMeter {
     private readonly relativeNoise = new RobustVariance(NOISE_WINDOW_BLOCKS);
 
     measureStep({ fix, stepM, stepS }: Sample, odometerStepM: number): StepSpeed {
+        const accuracyWeight = this.meanAccuracyM ? Math.min(1, stepS / NOISE_BLOCK_S) : 1;
+        this.meanAccuracyM += accuracyWeight * (fix.accuracyM - this.meanAccuracyM);
+        const weight = this.meanAccuracyM / (this.meanAccuracyM + EQUAL_WEIGHT_ACCURACY_M);
+
         const positionSpeedMps = stepM / stepS;
         // While moving, a receiver speed of 0 means unknown.
         const receiverSpeedMps = fix.speedMps || positionSpeedMps;
-        const rawMps = positionSpeedMps + RECEIVER_WEIGHT * (receiverSpeedMps - positionSpeedMps);
+        const rawMps = positionSpeedMps + weight * (receiverSpeedMps - positionSpeedMps);
 
         // Raw steps read high and the receiver reads low; the odometer calibrates the mix.
         this.biasDurationS = Math.min(BIAS_WINDOW_S, this.biasDurationS + stepS);
         this.biasMps += (odometerStepM - (rawMps + this.biasMps) * stepS) / this.biasDurationS;
         const speedMps = Math.max(0, rawMps + this.biasMps);
 
-        const accuracyWeight = this.meanAccuracyM ? Math.min(1, stepS / NOISE_BLOCK_S) : 1;
-        this.meanAccuracyM += accuracyWeight * (fix.accuracyM - this.meanAccuracyM);
         this.updateNoise(speedMps, stepS);
-        const noiseM2PerS = this.relativeNoise.value * this.meanAccuracyM ** 2;
+        // A poor signal's errors last longer than a block, so comparing blocks understates them.
+        const persistence = Math.sqrt(Math.max(1, this.meanAccuracyM / OPEN_SKY_ACCURACY_M));
+        const noiseM2PerS = persistence * this.relativeNoise.value * this.meanAccuracyM ** 2;
         return { speedMps, durationS: stepS, noiseM2PerS };
     }
 

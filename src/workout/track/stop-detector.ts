@@ -1,12 +1,12 @@
 import { findSpeedChange } from './change-point';
 import { RobustVariance } from './robust-variance';
-import { getChordM, isAfterSignalGap, type Sample } from './sample';
+import { getChordM, isAfterSignalGap, OPEN_SKY_ACCURACY_M, type Sample } from './sample';
 import { STOP_SPEED_MPS, type SlowInterval } from './slow-interval';
 
 const STOP_DURATION_S = 10;
 
+const CHANGE_SEARCH_S = 15;
 const MARGIN_PER_JITTER = 5;
-const OPEN_SKY_ACCURACY_M = 7;
 const JITTER_WINDOW_SAMPLES = 30;
 
 /** Decides when someone has stopped. The noisier the fixes, the longer it waits to be sure. */
@@ -33,7 +33,7 @@ export class StopDetector {
         if (start === samples[0] || isAfterSignalGap(start)) return start;
 
         const nearby = samples.filter(
-            ({ timeS }) => Math.abs(timeS - start.timeS) <= STOP_DURATION_S,
+            ({ timeS }) => Math.abs(timeS - start.timeS) <= CHANGE_SEARCH_S,
         );
         const stop = findSpeedChange(nearby, -1) ?? start;
         return latest.fix.t - stop.fix.t >= STOP_DURATION_S * 1000 ? stop : null;
