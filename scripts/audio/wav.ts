@@ -1,24 +1,13 @@
-const HEADER_BYTES = 44;
-const BYTES_PER_SAMPLE = 2;
+import { WaveFile } from 'wavefile';
 
 /** Encodes `samples`, each from -1 to 1, as a mono 16-bit PCM WAV file. */
 export function encodeWav(samples: Float32Array, sampleRateHz: number): Buffer {
-    const dataBytes = samples.length * BYTES_PER_SAMPLE;
-    const file = Buffer.alloc(HEADER_BYTES + dataBytes);
-    file.write('RIFF', 0);
-    file.writeUInt32LE(file.length - 8, 4);
-    file.write('WAVEfmt ', 8);
-    file.writeUInt32LE(16, 16); // Format chunk size
-    file.writeUInt16LE(1, 20); // PCM
-    file.writeUInt16LE(1, 22); // Channel count
-    file.writeUInt32LE(sampleRateHz, 24);
-    file.writeUInt32LE(sampleRateHz * BYTES_PER_SAMPLE, 28);
-    file.writeUInt16LE(BYTES_PER_SAMPLE, 32);
-    file.writeUInt16LE(BYTES_PER_SAMPLE * 8, 34);
-    file.write('data', 36);
-    file.writeUInt32LE(dataBytes, 40);
-    samples.forEach((sample, index) => {
-        file.writeInt16LE(Math.round(sample * 32767), HEADER_BYTES + index * BYTES_PER_SAMPLE);
-    });
-    return file;
+    const wave = new WaveFile();
+    wave.fromScratch(
+        1,
+        sampleRateHz,
+        '16',
+        Int16Array.from(samples, (sample) => Math.round(sample * 32767)),
+    );
+    return Buffer.from(wave.toBuffer());
 }
