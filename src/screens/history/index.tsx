@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { useState } from 'react';
+import { FlatList } from 'react-native';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { Screen } from '@/components/layout/screen';
 import { DeleteWorkoutDialog } from '@/components/workout/delete-workout-dialog';
@@ -10,6 +10,9 @@ import { useServices } from '@/hooks/use-services';
 import { t } from '@/locale';
 import type { Workout } from '@/workout/workout';
 import { WorkoutRow } from './components/workout-row';
+
+const ROWS_PER_SCREEN = 6;
+const RENDERED_SCREEN_COUNT = 5;
 
 export function HistoryScreen() {
     const { history } = useServices();
@@ -25,14 +28,15 @@ export function HistoryScreen() {
     return (
         <Screen kind="tab" title={t('common.tabs.history')} hasOwnScrolling={hasWorkouts}>
             {hasWorkouts ? (
-                <FlashList
+                // Not FlashList: a swipeable row holds state, and so cannot be recycled.
+                <FlatList
                     data={workouts}
                     renderItem={({ item }) => (
-                        // Without a key, the list recycles an open row onto another workout.
-                        <WorkoutRow key={item.id} workout={item} onDelete={setWorkoutToDelete} />
+                        <WorkoutRow workout={item} onDelete={setWorkoutToDelete} />
                     )}
                     keyExtractor={(workout) => workout.id}
-                    maintainVisibleContentPosition={{ disabled: true }}
+                    initialNumToRender={ROWS_PER_SCREEN}
+                    windowSize={RENDERED_SCREEN_COUNT}
                 />
             ) : (
                 <EmptyState
