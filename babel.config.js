@@ -3,5 +3,7 @@ module.exports = (api) => {
     return {
         presets: ['babel-preset-expo'],
         plugins: [['react-native-unistyles/plugin', { root: 'src' }]],
+        // Leaves Paper's unused components out of the bundles.
+        env: { production: { plugins: ['react-native-paper/babel'] } },
     };
 };

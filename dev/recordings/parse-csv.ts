@@ -40,13 +40,21 @@ function parseRow(fields: Fields, label: string): RecordingRow {
 }
 
 export function parseCsv(text: string): RecordingRow[] {
-    const { data, errors } = Papa.parse<string[]>(text, { skipEmptyLines: 'greedy' });
+    const lines = text.split(/\r\n?|\n/);
+    // Spreadsheets put titles and notes above the header.
+    const headerIndex = Math.max(
+        0,
+        lines.findIndex((line) => /\blat\b/i.test(line) && /\blng\b/i.test(line)),
+    );
+    const { data, errors } = Papa.parse<string[]>(lines.slice(headerIndex).join('\n'), {
+        skipEmptyLines: 'greedy',
+    });
     const [header = [], ...records] = data;
     const columns = header.map((name) => name.trim().toLowerCase());
     const missingColumns = REQUIRED_COLUMNS.filter((name) => !columns.includes(name));
     if (missingColumns.length > 0) {
         throw new Error(
-            `expected GPX, or CSV with a header on its first row; missing columns: ${missingColumns.join(', ')}`,
+            `expected GPX, or CSV with a header row; missing columns: ${missingColumns.join(', ')}`,
         );
     }
     const repeatedColumn = columns.find((name, index) => name && columns.indexOf(name) < index);
@@ -54,7 +62,7 @@ export function parseCsv(text: string): RecordingRow[] {
     if (errors[0]) throw new Error(`invalid CSV: ${errors[0].message}`);
 
     return records.map((record, index) => {
-        const label = `row ${index + 2}`;
+        const label = `row ${headerIndex + index + 2}`;
         if (record.slice(columns.length).some((field) => field.trim() !== '')) {
             throw new Error(
                 `${label}: ${record.length} fields for ${columns.length} columns; quote any decimal comma`,

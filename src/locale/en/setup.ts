@@ -15,7 +15,7 @@ export const setup = {
     distanceErrors: {
         empty: 'Enter a distance',
         notANumber: 'Enter a number, such as 7.5',
-        ambiguousComma: 'Is that {{decimal}} or {{thousands}}? Type it without the comma.',
+        ambiguousComma: 'The comma is unclear: type {{decimal}} or {{thousands}}',
         unknownUnit: 'Use km, mi or m',
         outOfRange: 'Distance must be 0.1–200 km (0.07–124.2 mi)',
     },
@@ -32,6 +32,8 @@ export const setup = {
     },
     paceToHold: { pace: 'Pace to hold', speed: 'Speed to hold' },
     start: 'Start',
+    checkDistance: 'Check the distance first.',
+    checkTime: 'Check the target time first.',
     signal: {
         searching: 'No GPS',
         accuracy: '±{{meters}} m',

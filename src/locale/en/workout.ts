@@ -5,9 +5,9 @@ export const workout = {
     ahead: '{{gap}} ahead',
     states: {
         starting: { headline: 'Get going' },
-        paused: { headline: 'Paused', detail: 'The clock and the music are stopped' },
+        paused: { headline: 'Paused', detail: 'Clock and music are stopped' },
         autoPaused: { headline: 'Auto-paused', detail: 'Resumes when you move' },
-        lost: { headline: 'GPS signal lost', detail: 'The clock runs on; distance catches up' },
+        lost: { headline: 'GPS signal lost', detail: 'The clock keeps running' },
         blocked: { headline: 'Location needed', detail: 'Distance isn’t being measured' },
         finished: { headline: 'Finished', detail: 'Open Rubato to save it' },
     },

@@ -19,7 +19,7 @@ import { TargetTimeCard } from './components/target-time-card';
 import { useGoalForm } from './hooks/use-goal-form';
 
 export function SetupScreen() {
-    const { signal, musicPreview, profile, liveWorkout, haptics } = useServices();
+    const { signal, musicPreview, profile, liveWorkout, haptics, toast } = useServices();
     const form = useGoalForm();
     const [hasTriedStart, setHasTriedStart] = useState(false);
     const locationProblem = useLocationProblem();
@@ -41,7 +41,13 @@ export function SetupScreen() {
 
     function startWorkout(): void {
         setHasTriedStart(true);
-        if (!form.goal) return;
+        if (!form.goal) {
+            // The inline error may be scrolled out of view.
+            return toast.showToast(
+                t(form.distanceError ? 'setup.checkDistance' : 'setup.checkTime'),
+            );
+        }
+        toast.dismissToast();
         haptics.playFeedback('impact');
         musicPreview.stopPreview();
         profile.rememberGoal(form.goal);

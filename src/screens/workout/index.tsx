@@ -15,7 +15,6 @@ import { FinishButton } from './components/finish-button';
 import { GapHeader } from './components/gap-header';
 import { LiveStats } from './components/live-stats';
 import { NowPlayingCard } from './components/now-playing-card';
-import { ProgressRing } from './components/progress-ring';
 
 export function WorkoutScreen() {
     const { liveWorkout, toast } = useServices();
@@ -47,7 +46,6 @@ export function WorkoutScreen() {
                         body={t('workout.writeFailed.body')}
                     />
                 )}
-                <ProgressRing snapshot={snapshot} units={units} />
                 <LiveStats snapshot={snapshot} units={units} />
                 <NowPlayingCard rate={snapshot.rate} />
             </ScrollView>
