@@ -67,6 +67,16 @@ test.describe('a saved workout', () => {
         await expect(getWorkoutRows(app)).toContainText('<Hill> & "dale" 🏃');
     });
 
+    test('refuses a title that is too long, and keeps the text', async ({ app }) => {
+        const title = 'x'.repeat(101);
+        await app.getButton('Edit title and notes').click();
+        await app.getByRole('textbox', 'Title').fill(title);
+        await app.getButton('Save').click();
+
+        await expect(app.getByRole('alert')).toHaveText('Use 100 characters or fewer');
+        await expect(app.getByRole('textbox', 'Title')).toHaveValue(title);
+    });
+
     test('asks before typed notes are discarded', async ({ app }) => {
         await app.getButton('Edit title and notes').click();
         await app.getByRole('textbox', 'Notes').fill('Windy');

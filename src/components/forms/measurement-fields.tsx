@@ -1,3 +1,5 @@
+import { useEffect, useRef } from 'react';
+import type { TextInput } from 'react-native';
 import { t } from '@/locale';
 import { convertWeight } from '@/workout/input/parse-weight';
 import { MAX_WEIGHT_KG, MIN_WEIGHT_KG } from '@/workout/profile';
@@ -22,9 +24,17 @@ function getErrorText({ weightError, weightUnit }: MeasurementsForm): string | n
 }
 
 export function MeasurementFields({ form }: { form: MeasurementsForm }) {
+    const weightInput = useRef<TextInput>(null);
+
+    // Focus scrolls the field and its error back into view.
+    useEffect(() => {
+        if (form.failedSubmitCount > 0) weightInput.current?.focus();
+    }, [form.failedSubmitCount]);
+
     return (
         <>
             <TextField
+                ref={weightInput}
                 label={t('forms.weight.label', { unit: form.weightUnit })}
                 hint={t('forms.weight.hint')}
                 error={getErrorText(form)}

@@ -1,10 +1,12 @@
-import { View, type TextInputProps } from 'react-native';
+import type { Ref } from 'react';
+import { View, type TextInput as NativeTextInput, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { getMaxFontScale } from '@/theme/tokens';
 import { Text } from '../typography/text';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'selectionColor' | 'cursorColor'> {
+    ref?: Ref<NativeTextInput>;
     label: string;
     isLabelHidden?: boolean;
     hint?: string;

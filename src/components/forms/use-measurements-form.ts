@@ -11,7 +11,7 @@ export function useMeasurementsForm(initialWeightText: string | null = null) {
     const [weightUnit, setWeightUnit] = useState(stored.weightUnit);
     // A change of unit converts the stored weight, but leaves a typed number as it is.
     const [typedWeight, setTypedWeight] = useState(initialWeightText);
-    const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
+    const [failedSubmitCount, setFailedSubmitCount] = useState(0);
     const weight =
         typedWeight === null
             ? { value: stored.weightKg, error: null }
@@ -19,8 +19,10 @@ export function useMeasurementsForm(initialWeightText: string | null = null) {
 
     /** False if the weight is invalid, in which case its error shows from then on. */
     function submitForm(): boolean {
-        setHasTriedSubmit(true);
-        if (weight.value === null) return false;
+        if (weight.value === null) {
+            setFailedSubmitCount(failedSubmitCount + 1);
+            return false;
+        }
         profile.updateProfile({ units, weightUnit, weightKg: weight.value });
         return true;
     }
@@ -29,7 +31,8 @@ export function useMeasurementsForm(initialWeightText: string | null = null) {
         units,
         weightUnit,
         weightText: typedWeight ?? String(convertWeight(stored.weightKg, weightUnit)),
-        weightError: hasTriedSubmit ? weight.error : null,
+        weightError: failedSubmitCount > 0 ? weight.error : null,
+        failedSubmitCount,
         hasChanges:
             units !== stored.units ||
             weightUnit !== stored.weightUnit ||

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { t } from '@/locale';
@@ -7,42 +6,31 @@ import type { ColoredLine } from '@/workout/route-lines';
 import { createRouteDrawing, SEGMENT_COLORS } from '../route-drawing';
 import { RouteMarker } from './route-marker';
 
+/** About a card's width. On a narrower phone, the picture is scaled down. */
+const VIEW_BOX_WIDTH = 344;
+
 /** The route with no map under it. It needs no network. */
 export function RoutePolyline({ lines, height }: { lines: ColoredLine[]; height: number }) {
-    const [width, setWidth] = useState(0);
-    const drawing = width > 0 ? createRouteDrawing(lines, width, height) : null;
-
+    const { paths, start, end } = createRouteDrawing(lines, VIEW_BOX_WIDTH, height);
     return (
-        <View
-            accessible
-            role="img"
-            aria-label={t('workoutDetail.route.label')}
-            style={{ height }}
-            onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-        >
-            {drawing && (
-                <Svg width={width} height={height}>
-                    <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-                        {/* The outline keeps the pale fills visible on a light card. */}
+        <View accessible role="img" aria-label={t('workoutDetail.route.label')}>
+            <Svg width="100%" height={height} viewBox={`0 0 ${VIEW_BOX_WIDTH} ${height}`}>
+                <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+                    {/* The outline keeps the pale fills visible on a light card. */}
+                    <Path d={Object.values(paths).join('')} stroke={FILLS.onFill} strokeWidth={7} />
+                    {SEGMENT_COLORS.map((color) => (
                         <Path
-                            d={Object.values(drawing.paths).join('')}
-                            stroke={FILLS.onFill}
-                            strokeWidth={7}
+                            key={color}
+                            testID={`route-${color}`}
+                            d={paths[color]}
+                            stroke={FILLS[color]}
+                            strokeWidth={4.5}
                         />
-                        {SEGMENT_COLORS.map((color) => (
-                            <Path
-                                key={color}
-                                testID={`route-${color}`}
-                                d={drawing.paths[color]}
-                                stroke={FILLS[color]}
-                                strokeWidth={4.5}
-                            />
-                        ))}
-                    </G>
-                    <RouteMarker kind="start" {...drawing.start} />
-                    <RouteMarker kind="end" {...drawing.end} />
-                </Svg>
-            )}
+                    ))}
+                </G>
+                <RouteMarker kind="start" {...start} />
+                <RouteMarker kind="end" {...end} />
+            </Svg>
         </View>
     );
 }
