@@ -4,7 +4,7 @@ import { getErrorText } from '@/locale/error-text';
 import { useAppStore } from './use-app-store';
 
 export interface RemoteData<Data> {
-    /** Null until the first success. It stays on view if a later load fails. */
+    /** Null before the first success, while offline, and after a failure. */
     data: Data | null;
     errorText: string | null;
     isOnline: boolean;
@@ -36,5 +36,5 @@ export function useRemoteData<Data>(fetchData: () => Promise<Data>): RemoteData<
         }, [isOnline, reloadData]),
     );
 
-    return { data, errorText, isOnline, reloadData };
+    return { data: isOnline && !errorText ? data : null, errorText, isOnline, reloadData };
 }

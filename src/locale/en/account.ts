@@ -1,5 +1,6 @@
 export const account = {
     title: 'Account',
+    settingsGroup: 'Account and feedback',
     signInPrompt: 'Sign in to back up your workouts',
     sessionExpired: 'You’ve been signed out. Your workouts are safe on this phone.',
     localOnly: {

@@ -7,5 +7,6 @@ export const feedback = {
     logHint: 'App version and recent events. No positions or personal details.',
     send: 'Send',
     thanks: 'Thanks for your feedback.',
+    failed: 'A message wasn’t sent',
     messages: 'Your messages',
 } as const;

@@ -4,7 +4,8 @@ export const health = {
     descriptions: {
         unlinked: 'Link it, and each workout you save is sent there automatically.',
         linked: 'Each workout you save is sent there automatically.',
-        expired: 'It no longer accepts your workouts. Link it again, and those it missed are sent.',
+        expired:
+            'The health service no longer accepts your workouts. Link it again, and those it missed are sent.',
     },
     sharedData:
         'It gets the activity, time, distance and calories, never your route. What was sent stays there if you unlink or delete the workout.',

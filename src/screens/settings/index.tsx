@@ -3,6 +3,7 @@ import { Screen } from '@/components/layout/screen';
 import { Text } from '@/components/typography/text';
 import { useServices } from '@/hooks/use-services';
 import { t } from '@/locale';
+import { AccountGroup } from './components/account-group';
 import { NotesGroup } from './components/notes-group';
 import { ThemePicker } from './components/theme-picker';
 import { WorkoutsGroup } from './components/workouts-group';
@@ -12,6 +13,7 @@ export function SettingsScreen() {
     return (
         <Screen kind="tab" title={t('common.tabs.settings')}>
             <WorkoutsGroup />
+            <AccountGroup />
             <ThemePicker />
             <NotesGroup />
             <Text variant="caption" color="textMuted" style={styles.version}>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { SEND_STATUS_COLORS } from '@/components/account/send-status-row';
 import { Badge } from '@/components/feedback/badge';
 import { Card } from '@/components/layout/card';
 import { Text } from '@/components/typography/text';
@@ -36,6 +37,11 @@ export function WorkoutCard({ workout }: { workout: Workout }) {
                     tone={outcome === 'onTarget' ? 'green' : 'neutral'}
                 />
             </View>
+            {workout.syncStatus !== 'none' && (
+                <Text variant="caption" color={SEND_STATUS_COLORS[workout.syncStatus]}>
+                    {t(`sync.listStatuses.${workout.syncStatus}`)}
+                </Text>
+            )}
         </Card>
     );
 }

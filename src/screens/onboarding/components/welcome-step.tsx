@@ -7,6 +7,7 @@ import { Text } from '@/components/typography/text';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useServices } from '@/hooks/use-services';
 import { t } from '@/locale';
+import { SignInOffer } from './sign-in-offer';
 import { TempoIllustration } from './tempo-illustration';
 
 export function WelcomeStep({ onDone }: { onDone: () => void }) {
@@ -16,7 +17,12 @@ export function WelcomeStep({ onDone }: { onDone: () => void }) {
         <Screen
             kind="standalone"
             title={t('onboarding.welcome.title')}
-            footer={<Button size="large" label={t('onboarding.continue')} onPress={onDone} />}
+            footer={
+                <>
+                    <Button size="large" label={t('onboarding.continue')} onPress={onDone} />
+                    <SignInOffer />
+                </>
+            }
         >
             <Card style={styles.banner}>
                 <TempoIllustration />

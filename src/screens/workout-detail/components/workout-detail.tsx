@@ -12,6 +12,7 @@ import { t } from '@/locale';
 import { formatDateTime } from '@/locale/dates';
 import { formatGoal } from '@/locale/format';
 import type { Workout } from '@/workout/workout';
+import { SyncGroup } from './sync-group';
 import { TrackCards } from './track-cards';
 import { WorkoutActions } from './workout-actions';
 
@@ -48,6 +49,7 @@ export function WorkoutDetail({ workout, onDelete }: { workout: Workout; onDelet
                 </Card>
             )}
             <TrackCards workout={workout} units={units} />
+            <SyncGroup workout={workout} />
             <WorkoutActions workout={workout} onDelete={onDelete} />
         </Screen>
     );
