@@ -42,9 +42,11 @@ export function SendStatusRow({ title, status, onResend }: SendStatusRowProps) {
 const styles = StyleSheet.create(({ space }) => ({
     row: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'flex-start',
         alignItems: 'center',
         gap: space.md,
         paddingHorizontal: space.card,
     },
-    texts: { flex: 1 },
+    texts: { flexGrow: 1, maxWidth: '100%' },
 }));

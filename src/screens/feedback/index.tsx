@@ -34,14 +34,7 @@ export function FeedbackScreen() {
 
     if (!account.hasServer) return <Redirect href="/settings" />;
     return (
-        <Screen
-            kind="subpage"
-            title={t('feedback.title')}
-            // In the header, where the keyboard cannot cover it.
-            headerAccessory={
-                <Button size="small" label={t('feedback.send')} onPress={sendFeedback} />
-            }
-        >
+        <Screen kind="subpage" title={t('feedback.title')}>
             <TextField
                 multiline
                 label={t('feedback.message')}
@@ -58,6 +51,7 @@ export function FeedbackScreen() {
                     onChange={setHasLog}
                 />
             </RowGroup>
+            <Button label={t('feedback.send')} onPress={sendFeedback} />
             <MessageList />
             <UnsavedChangesGuard hasChanges={lengths.length > 0} />
         </Screen>

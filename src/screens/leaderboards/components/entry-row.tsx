@@ -49,5 +49,5 @@ const styles = StyleSheet.create(({ space, fills }) => ({
     ownRow: { backgroundColor: fills.green },
     rank: { minWidth: space.lg },
     result: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-    name: { flexGrow: 1, flexShrink: 1 },
+    name: { flexGrow: 1, maxWidth: '100%' },
 }));

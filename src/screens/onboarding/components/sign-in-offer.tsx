@@ -12,7 +12,7 @@ export function SignInOffer() {
     if (!hasServer) return null;
 
     return account ? (
-        <Text variant="caption" color="textMuted" style={styles.status}>
+        <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.status}>
             {t('account.signIn.signedInAs', { email: account.email })}
         </Text>
     ) : (

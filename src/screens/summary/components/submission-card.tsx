@@ -1,6 +1,5 @@
-import Trophy from 'lucide-react-native/icons/trophy';
 import { Card } from '@/components/layout/card';
-import { LabeledRow } from '@/components/layout/labeled-row';
+import { Text } from '@/components/typography/text';
 import { useAccount } from '@/hooks/use-account';
 import { useAppStore } from '@/hooks/use-app-store';
 import { useServices } from '@/hooks/use-services';
@@ -18,12 +17,8 @@ function useSubmissionState() {
 export function SubmissionCard() {
     const state = useSubmissionState();
     return (
-        <Card accessible>
-            <LabeledRow
-                icon={Trophy}
-                title={t('sync.destinations.leaderboardStatus')}
-                subtitle={t(`sync.submission.${state}`)}
-            />
+        <Card accessible title={t('sync.destinations.leaderboardStatus')}>
+            <Text>{t(`sync.submission.${state}`)}</Text>
         </Card>
     );
 }
