@@ -47,6 +47,19 @@ module.exports = defineConfig([
     },
     { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
     { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+    {
+        files: ['src/**/*.tsx'],
+        rules: {
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector:
+                        'JSXElement[openingElement.name.name!="Text"] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
+                    message: 'Text outside <Text> works in a browser, but is an error on a phone.',
+                },
+            ],
+        },
+    },
     restrictImports(['index.ts', 'src/**', 'modules/**', 'server/src/**']),
     restrictImports(['packages/**'], DEVICE_LIBRARIES, UI_LIBRARIES, { regex: '^@/' }),
     restrictImports(

@@ -5,7 +5,7 @@ import type { Segment, SegmentColor } from './segments';
 const TOLERANCE_M = 1;
 
 /** `x` is metres east of the route's start, and `y` metres north of it. */
-export interface RouteVertex extends Position {
+interface RouteVertex extends Position {
     x: number;
     y: number;
 }

@@ -11,8 +11,8 @@ interface LabeledRowProps {
     subtitle?: string;
     icon?: LucideIcon;
     iconColor?: ColorName;
-    /** Truncates each text to this many lines. */
-    lineCount?: number;
+    /** Truncates the title to this many lines. */
+    titleLineCount?: number;
     /** Shown at the row's end. */
     children?: ReactNode;
 }
@@ -22,7 +22,7 @@ export function LabeledRow({
     subtitle,
     icon,
     iconColor,
-    lineCount,
+    titleLineCount,
     children,
 }: LabeledRowProps) {
     return (
@@ -33,11 +33,11 @@ export function LabeledRow({
                 </View>
             )}
             <View style={styles.texts}>
-                <Text variant="label" numberOfLines={lineCount}>
+                <Text variant="label" numberOfLines={titleLineCount}>
                     {title}
                 </Text>
                 {Boolean(subtitle) && (
-                    <Text variant="caption" color="textMuted" numberOfLines={lineCount}>
+                    <Text variant="caption" color="textMuted">
                         {subtitle}
                     </Text>
                 )}

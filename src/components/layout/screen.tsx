@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { t } from '@/locale';
 import { IconButton } from '../buttons/icon-button';
@@ -28,7 +28,10 @@ export function Screen({
     hasOwnScrolling,
     children,
 }: ScreenProps) {
-    const { theme } = useUnistyles();
+    const { theme, rt } = useUnistyles();
+    const [footerHeight, setFooterHeight] = useState(0);
+    // On a form the footer submits, so it rises with the keyboard.
+    const isFooterSticky = kind !== 'tab';
     const header = (
         <View style={styles.header}>
             {kind === 'subpage' && (
@@ -54,9 +57,11 @@ export function Screen({
                 </View>
             ) : (
                 <KeyboardAwareScrollView
-                    // Leaves room for the error under a focused field.
-                    bottomOffset={theme.controlHeight.large}
+                    // Leaves room for the error under a focused field, and for the footer.
+                    bottomOffset={theme.controlHeight.large + (isFooterSticky ? footerHeight : 0)}
                     keyboardShouldPersistTaps="handled"
+                    // Lets a hardware keyboard scroll content that holds no control.
+                    tabIndex={0}
                     contentContainerStyle={{ flexGrow: 1 }}
                 >
                     <View style={styles.scrollingContent}>
@@ -65,7 +70,16 @@ export function Screen({
                     </View>
                 </KeyboardAwareScrollView>
             )}
-            {footer && <View style={styles.footer}>{footer}</View>}
+            {footer && (
+                <KeyboardStickyView enabled={isFooterSticky} offset={{ opened: rt.insets.bottom }}>
+                    <View
+                        style={styles.footer}
+                        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+                    >
+                        {footer}
+                    </View>
+                </KeyboardStickyView>
+            )}
         </View>
     );
 }
@@ -91,5 +105,6 @@ const styles = StyleSheet.create(({ colors, space }, runtime) => ({
         paddingHorizontal: space.gutter,
         paddingTop: space.sm,
         paddingBottom: space.md,
+        backgroundColor: colors.page,
     },
 }));

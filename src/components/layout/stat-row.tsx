@@ -17,9 +17,9 @@ export function StatRow({ stats, variant = 'heading' }: StatRowProps) {
                     accessible
                     role="group"
                     aria-label={`${label}: ${value}`}
-                    style={styles.stat}
+                    style={styles.stat(stats.length)}
                 >
-                    <Text isTabular variant={variant} numberOfLines={1} adjustsFontSizeToFit>
+                    <Text isTabular variant={variant}>
                         {value}
                     </Text>
                     <Text variant="caption" color="textMuted" style={styles.label}>
@@ -32,7 +32,12 @@ export function StatRow({ stats, variant = 'heading' }: StatRowProps) {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row' },
-    stat: { flex: 1, alignItems: 'center' },
+    row: { flexDirection: 'row', flexWrap: 'wrap' },
+    // A figure too wide for its column wraps onto a new row instead of being cut off.
+    stat: (columnCount: number) => ({
+        flexGrow: 1,
+        minWidth: `${Math.floor(1000 / columnCount) / 10}%`,
+        alignItems: 'center',
+    }),
     label: { textAlign: 'center' },
 });

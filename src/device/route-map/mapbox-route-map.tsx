@@ -45,7 +45,6 @@ function MapboxRouteMap({ lines, colorScheme, fallback }: RouteMapProps) {
     const backgroundColor = THEMES[colorScheme].colors.card;
     return (
         <View style={FILL_PARENT}>
-            {' '}
             <MapView
                 style={FILL_PARENT}
                 styleURL={colorScheme === 'dark' ? StyleURL.Dark : StyleURL.Light}

@@ -36,7 +36,7 @@ export function PickedTrackRow({
     return (
         <View style={styles.row}>
             <View style={styles.label}>
-                <LabeledRow title={title} subtitle={describeTrack(track)} lineCount={1} />
+                <LabeledRow title={title} subtitle={describeTrack(track)} titleLineCount={1} />
             </View>
             <IconButton
                 isPlain
@@ -75,7 +75,7 @@ export function AvailableTrackRow({ track, isPicked }: { track: MusicTrack; isPi
                 onPress={() => (isPicked ? playlist.removeTrack(track) : playlist.addTrack(track))}
                 style={styles.label}
             >
-                <LabeledRow title={title} subtitle={describeTrack(track)} lineCount={1}>
+                <LabeledRow title={title} subtitle={describeTrack(track)} titleLineCount={1}>
                     <Icon
                         icon={isPicked ? Check : unpickedIcon}
                         color={isPicked ? 'green' : 'textMuted'}

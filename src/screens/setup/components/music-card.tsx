@@ -65,7 +65,12 @@ export function MusicCard() {
                 onPress={() => router.push('/music')}
                 style={styles.summary}
             >
-                <LabeledRow icon={Music} title={summary} subtitle={getSubtitle()} lineCount={2} />
+                <LabeledRow
+                    icon={Music}
+                    title={summary}
+                    subtitle={getSubtitle()}
+                    titleLineCount={2}
+                />
             </Touchable>
             <Button size="small" variant="secondary" {...getAction()} />
         </Card>

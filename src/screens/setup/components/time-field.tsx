@@ -35,11 +35,11 @@ export function TimeField({ part, value, onChange }: TimeFieldProps) {
     );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
     field: { flex: 1 },
     input: {
         fontFamily: theme.typography.title.fontFamily,
-        fontSize: theme.typography.title.fontSize,
+        fontSize: theme.typography[runtime.screen.width < 360 ? 'heading' : 'title'].fontSize,
         letterSpacing: theme.typography.title.letterSpacing,
         fontVariant: ['tabular-nums'],
         width: '100%',
@@ -52,5 +52,5 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.field,
         backgroundColor: theme.colors.control,
     },
-    unit: { position: 'absolute', left: '63%', bottom: 15, pointerEvents: 'none' },
+    unit: { position: 'absolute', left: '63%', bottom: 17, pointerEvents: 'none' },
 }));

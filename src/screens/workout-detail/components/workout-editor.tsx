@@ -38,7 +38,7 @@ export function WorkoutEditor({ workout }: { workout: Workout }) {
             kind="subpage"
             title={t('workoutDetail.edit.title')}
             // In the header, where the keyboard cannot cover it.
-            headerAccessory={<Button size="small" label={t('common.save')} onPress={saveChanges} />}
+            footer={<Button size="large" label={t('common.save')} onPress={saveChanges} />}
         >
             <TextField
                 label={t('workoutDetail.edit.fields.title')}

@@ -44,7 +44,7 @@ export function GapHeader({ snapshot, units }: { snapshot: Snapshot; units: Unit
                 variant="display"
                 color={color}
                 numberOfLines={1}
-                style={{ fontSize }}
+                style={{ fontSize, letterSpacing: -fontSize / 30 }}
             >
                 {headline}
             </Text>

@@ -36,7 +36,7 @@ export function NowPlayingCard({ rate }: { rate: number }) {
             <LabeledRow
                 title={track.title}
                 subtitle={t(`workout.musicStates.${state}`)}
-                lineCount={2}
+                titleLineCount={1}
             >
                 <View
                     accessible
