@@ -18,7 +18,8 @@ export default defineConfig({
         screenshot: 'only-on-failure',
         launchOptions: {
             executablePath: findChromiumPath(),
-            args: ['--autoplay-policy=no-user-gesture-required'],
+            // Software GPU emulation costs more than it saves.
+            args: ['--disable-gpu', '--autoplay-policy=no-user-gesture-required'],
         },
     },
 });

@@ -7,5 +7,4 @@ const phone = new BrowserPhone();
 const services = startApp(phone.ports);
 mountDevPanel({ phone, services });
 
-// End-to-end tests and benchmarks set their scenes through this.
-Object.assign(window, { rubato: { phone, services } });
+window.rubato = { phone, services };

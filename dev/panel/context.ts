@@ -5,3 +5,10 @@ export interface DevContext {
     phone: BrowserPhone;
     services: Services;
 }
+
+declare global {
+    interface Window {
+        /** End-to-end tests, benchmarks and screenshots set up their state through this. */
+        rubato: DevContext;
+    }
+}
