@@ -24,11 +24,13 @@ export function createDeliveries(rows: RecordingRow[]): Delivery[] {
         return delivery;
     }
 
+    let latestS = -Infinity;
     for (const { timeS, arrivalS, fix, event } of rows) {
         const delivery = getDelivery(arrivalS);
         if (fix) delivery.fixes.push({ ...fix, t: fix.t - startMs });
-        // A press happens at its own time, however late the row's fix is.
-        if (event) getDelivery(timeS).events.push(event);
+        // A press happens at the row's own time, however late its fix is, unless that time went back.
+        latestS = Math.max(latestS, timeS);
+        if (event) getDelivery(timeS < latestS ? arrivalS : timeS).events.push(event);
     }
     return [...deliveries.values()].sort((a, b) => a.atMs - b.atMs);
 }

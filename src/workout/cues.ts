@@ -6,7 +6,7 @@ import { METERS_PER_UNIT } from './units';
 
 const BEHIND_ALERT_S = 10;
 const MIN_ALERT_SPACING_MS = 60_000;
-/** A milestone that rounding misses by a hair is not left for the next fix. */
+/** Keeps rounding error from delaying a milestone to the next fix. */
 const DISTANCE_TOLERANCE_M = 0.05;
 
 /** When to speak. What to say is in `locale/cue-text.ts`. */
@@ -69,7 +69,7 @@ function findMilestoneCues(before: CueState, after: CueState, { goal, profile }:
     const intervalM = profile.cueIntervalValue * METERS_PER_UNIT[profile.units];
     const markM = findLastMultiple(before.passedDistanceM, after.passedDistanceM, intervalM);
     if (markM === null) return halfwayCues;
-    // A late batch can pass several milestones, of which only the newest is still news.
+    // A late batch can pass several milestones, of which only the newest is announced.
     return markM > halfwayM ? ['interval'] : [...halfwayCues, 'interval'];
 }
 

@@ -22,7 +22,7 @@ export function getSegmentColor(paceRatio: number): SegmentColor {
     return paceRatio + RATIO_TOLERANCE >= 0.8 ? 'yellow' : 'red';
 }
 
-/** Splits where the gate gave up on a wrong position and started again from a right one. */
+/** Splits at each jump that `FixGate` accepted as a relocation. */
 export function splitAtRelocations<Point extends Omit<TimedPoint, 'movingTimeS'>>(
     points: Point[],
     maxSpeedMps: number,

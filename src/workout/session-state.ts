@@ -26,6 +26,9 @@ export const sessionStateSchema = z.object({
     nowMs: z.number(),
     clockOffsetMs: z.number(),
     isIdleReminded: z.boolean(),
+    announcedStatus: z.enum(['active', 'paused', 'autoPaused', 'finished']),
+    /** `blocked` means that the permission was withdrawn or location was switched off. */
+    signal: z.enum(['ok', 'lost', 'blocked']),
     tracker: z.object({
         startMs: z.number(),
         endMs: z.number().nullable(),
@@ -54,6 +57,8 @@ export function createSessionState(start: {
         ...start,
         clockOffsetMs: 0,
         isIdleReminded: false,
+        announcedStatus: 'active',
+        signal: 'ok',
         tracker: {
             startMs: nowMs,
             endMs: null,

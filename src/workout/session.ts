@@ -20,8 +20,7 @@ const STATUS_CUES: Record<LiveStatus, Cue> = {
     finished: 'result',
 };
 
-/** `blocked` means that the permission was withdrawn or location was switched off. */
-export type SignalState = 'ok' | 'lost' | 'blocked';
+type SignalState = SessionState['signal'];
 
 const SIGNAL_CUES: Record<SignalState, Cue> = {
     ok: 'signalBack',
@@ -42,17 +41,14 @@ export class Session {
     readonly tracker: Tracker;
     /** Null until the first tick, so that time spent killed is not taken for a lost signal. */
     private lastSignalMs: number | null = null;
-    private announcedStatus: LiveStatus;
-    private signal: SignalState = 'ok';
     private readonly state: SessionState;
 
     constructor(state: SessionState, pauses: readonly LivePause[]) {
         this.state = { ...state };
         this.timeline = new Timeline(state.nowMs, state.clockOffsetMs);
         this.tracker = new Tracker(state.goal, state.tracker, pauses);
-        const status = this.tracker.getStatus();
-        // A workout that reopens auto-paused says so; the user already knows of the other states.
-        this.announcedStatus = status === 'autoPaused' ? 'active' : status;
+        // A signal that was lost stays lost until a fix arrives.
+        if (state.signal !== 'ok') this.lastSignalMs = state.nowMs - SIGNAL_TIMEOUT_S * 1000;
     }
 
     /** Returns the points to store. */
@@ -96,10 +92,10 @@ export class Session {
             ...progress,
             goal,
             rate: this.state.rate.rate,
-            signal: this.signal,
-            speedMps: this.signal === 'ok' ? progress.speedMps : null,
+            signal: this.state.signal,
+            speedMps: this.state.signal === 'ok' ? progress.speedMps : null,
             accuracyM:
-                this.signal === 'ok'
+                this.state.signal === 'ok'
                     ? (this.tracker.getState().lastPoint?.accuracyM ?? null)
                     : null,
         };
@@ -112,19 +108,20 @@ export class Session {
     }
 
     private updateStatus(status: LiveStatus): Cue[] {
-        if (status === this.announcedStatus) return [];
-        this.announcedStatus = status;
+        if (status === this.state.announcedStatus) return [];
+        this.state.announcedStatus = status;
         return [STATUS_CUES[status]];
     }
 
     private updateSignal(status: LiveStatus, isLocationBlocked: boolean): Cue[] {
         // Someone who paused to go indoors does not need to hear about the signal.
-        if (status === 'paused' && this.signal === 'ok') this.lastSignalMs = this.timeline.nowMs;
+        if (status === 'paused' && this.state.signal === 'ok')
+            this.lastSignalMs = this.timeline.nowMs;
         let signal: SignalState = this.getSilenceS() >= SIGNAL_TIMEOUT_S ? 'lost' : 'ok';
         if (isLocationBlocked) signal = 'blocked';
-        if (signal === this.signal || status === 'finished') return [];
-        const wasBlocked = this.signal === 'blocked';
-        this.signal = signal;
+        if (signal === this.state.signal || status === 'finished') return [];
+        const wasBlocked = this.state.signal === 'blocked';
+        this.state.signal = signal;
         return wasBlocked && signal === 'lost' ? [] : [SIGNAL_CUES[signal]];
     }
 

@@ -1,4 +1,6 @@
 import { findBestTimeS } from '@rubato/contract';
+import { addOffset } from '@/workout/geo';
+import { LONDON } from '../../dev/simulator/runner';
 import { replayRecording } from '../../dev/replay/replay-recording';
 import { startLiveRun } from '../support/live-run';
 import {
@@ -16,6 +18,12 @@ const STOP_LEGS = [
     [0, 60],
     [3, 100],
 ];
+
+function createPathRows(getOffset) {
+    return changeFixes(createRows([[3, 300]], { hasSpeed: false }), (_fix, timeS) =>
+        addOffset(LONDON, getOffset(3 * timeS)),
+    );
+}
 
 test('begins 10 s into a stop', async () => {
     const result = await replayRows(createRows(STOP_LEGS));
@@ -66,6 +74,17 @@ test.each([
             [0, 9],
             [3, 100],
         ]),
+    ],
+    [
+        'laps of a 60 m loop',
+        createPathRows((distanceM) => ({
+            eastM: 9.5 * Math.sin(distanceM / 9.5),
+            northM: 9.5 * Math.cos(distanceM / 9.5),
+        })),
+    ],
+    [
+        '50 m shuttles',
+        createPathRows((distanceM) => ({ eastM: 0, northM: Math.abs((distanceM % 100) - 50) })),
     ],
     [
         '0.6 m/s',

@@ -42,6 +42,13 @@ describe('a manual pause', () => {
         expect((await replayRows(sparseRows)).workout.distanceM).toBeCloseTo(600, 1);
     });
 
+    test('inside a tunnel costs only its own share of the tunnel', async () => {
+        const tunnelRows = addEvents(createRows([[3, 400]]), { 150: 'pause', 155: 'resume' }).map(
+            (row) => (row.timeS > 100 && row.timeS < 250 ? { ...row, fix: null } : row),
+        );
+        expect((await replayRows(tunnelRows)).workout.distanceM).toBeCloseTo(1185, 1);
+    });
+
     test('never ends by itself', async () => {
         const result = await replayRows(addEvents(createRows([[3, 300]]), { 100: 'pause' }));
         expect(listValues(result, 'status')).toEqual(['active', 'paused', 'finished']);

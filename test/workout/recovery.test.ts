@@ -128,6 +128,23 @@ describe('after an absence under two minutes', () => {
         });
     });
 
+    test('the music does not start on the speaker', async () => {
+        const run = await startLiveRun();
+        run.phone.audioSession.emitInterruption('headphonesDisconnected');
+        await killAndReopen(run, { speedMps: 3, absenceS: 5 });
+        expect(run.phone.player.isPlaying).toBe(false);
+    });
+
+    test('auto-pause and a lost signal are not announced again', async () => {
+        const run = await startLiveRun();
+        await run.moveRunner(3, 30);
+        await run.moveRunner(0, 15);
+        await run.phone.advanceSeconds(30);
+        await killAndReopen(run, { speedMps: 0, absenceS: 0 });
+        await run.phone.advanceSeconds(30);
+        expect(run.spokenTexts).toEqual(['Workout started.', 'Auto-paused.', 'GPS signal lost.']);
+    });
+
     test('the music comes back at its rate', async () => {
         const run = await startLiveRun();
         await run.moveRunner(1.5, 120);

@@ -1,4 +1,4 @@
-import { getChordM, type Sample } from './sample';
+import { getChordM, getNoiseRadiusM, type Sample } from './sample';
 
 /** A fit that explains less of the variance than this found only noise. */
 const MIN_EXPLAINED_FRACTION = 0.15;
@@ -23,7 +23,7 @@ function fitStep(values: number[], direction: 1 | -1): StepFit {
         deviationSum += direction * (mean - values[index - 1]!);
         const explained = (deviationSum ** 2 * values.length) / (index * (values.length - index));
         const explainedFraction = explained / Math.max(MIN_TOTAL_SQUARES, totalSquares);
-        // One wild step at the stationary end must not pass for the change.
+        // One outlier at the stationary end must not be taken for the change.
         const stationaryCount = direction === 1 ? index : values.length - index;
         const isCandidate = deviationSum > 0 && stationaryCount >= Math.min(6, values.length / 4);
         if (isCandidate && explainedFraction > best.explainedFraction) {
@@ -33,15 +33,27 @@ function fitStep(values: number[], direction: 1 | -1): StepFit {
     return best;
 }
 
+/** Near the stop, speed is signed along the way in or out, so that noise averages to zero. */
+function getStepSpeeds(samples: Sample[], direction: 1 | -1): number[] {
+    const outward = direction === 1 ? samples : [...samples].reverse();
+    const stop = outward[0]!;
+    const reference =
+        outward.find((sample) => getChordM(stop, sample) > 2 * getNoiseRadiusM(stop)) ??
+        outward.at(-1)!;
+    return samples.slice(1).map((sample, index) => {
+        const previous = samples[index]!;
+        const isNearStop =
+            direction === 1 ? sample.timeS <= reference.timeS : sample.timeS > reference.timeS;
+        const signedStepM =
+            direction * (getChordM(previous, reference) - getChordM(sample, reference));
+        return (isNearStop ? signedStepM : sample.stepM) / sample.stepS;
+    });
+}
+
 /** The sample at which the speed rose (1) or fell (-1), by whichever source shows it best. */
 export function findSpeedChange(samples: Sample[], direction: 1 | -1): Sample | undefined {
     const steps = samples.slice(1);
-    // Speed relative to the moving end is signed, so noise while standing averages to zero.
-    const movingEnd = direction === 1 ? samples.at(-1)! : samples[0]!;
-    const stepSpeeds = steps.map((sample, index) => {
-        const approachM = getChordM(samples[index]!, movingEnd) - getChordM(sample, movingEnd);
-        return (direction * approachM) / sample.stepS;
-    });
+    const stepSpeeds = getStepSpeeds(samples, direction);
     const receiverSpeeds = steps.map((sample, index) => {
         // The receiver reports speed about a second late.
         const next = steps[index + 1];

@@ -1,16 +1,8 @@
 import { maxBy } from 'es-toolkit/array';
 import type { Offset } from '../geo';
 import { findSpeedChange } from './change-point';
-import { getChordM, type Sample } from './sample';
+import { getChordM, getNoiseRadiusM, type Sample } from './sample';
 import { STOP_SPEED_MPS } from './slow-interval';
-
-export const MIN_DEPARTURE_M = 10;
-const DEPARTURE_PER_ACCURACY = 1.5;
-
-/** How far noise alone can carry the position of someone who stands still. */
-export function getDepartureRadiusM(sample: Sample): number {
-    return Math.max(MIN_DEPARTURE_M, DEPARTURE_PER_ACCURACY * sample.fix.accuracyM);
-}
 
 /** Decides when someone who stopped has set off again. One instance serves one stop. */
 export class DepartureDetector {
@@ -26,7 +18,7 @@ export class DepartureDetector {
     /** The sample at which movement began, once the latest of `samples` proves that it has. */
     findDeparture(samples: Sample[]): Sample | null {
         const latest = samples.at(-1)!;
-        const radiusM = getDepartureRadiusM(latest);
+        const radiusM = getNoiseRadiusM(latest);
         if (getChordM(this.center, latest) <= Math.max(radiusM, STOP_SPEED_MPS * latest.stepS)) {
             this.updateCenter(latest);
             return null;
@@ -44,7 +36,7 @@ export class DepartureDetector {
     /** The centre trails by exactly the radius at the stop speed, so only a faster move escapes. */
     private updateCenter(sample: Sample): void {
         this.sampleCount += 1;
-        const trailingWeight = (STOP_SPEED_MPS * sample.stepS) / getDepartureRadiusM(sample);
+        const trailingWeight = (STOP_SPEED_MPS * sample.stepS) / getNoiseRadiusM(sample);
         const weight = Math.min(1, Math.max(1 / this.sampleCount, trailingWeight));
         this.center.eastM += weight * (sample.eastM - this.center.eastM);
         this.center.northM += weight * (sample.northM - this.center.northM);

@@ -3,7 +3,7 @@ import { getDistanceM } from '../geo';
 
 export const MAX_ACCURACY_M = 30;
 
-/** This many consecutive jumps that agree with each other outvote the last accepted fix. */
+/** This many consecutive jumps that agree with each other replace the last accepted fix. */
 const RELOCATION_FIX_COUNT = 3;
 
 export interface GateResult {

@@ -51,7 +51,7 @@ export class Odometer {
         }
         const { start } = this.openSpan;
         const chordM = getChordM(start, sample);
-        const accuracyM = Math.max(start.fix.accuracyM, sample.fix.accuracyM);
+        const accuracyM = Math.max(start.accuracyM, sample.accuracyM);
         this.openSpan.addSample(sample);
 
         if (this.isSpanComplete(chordM, sample.timeS, accuracyM)) {

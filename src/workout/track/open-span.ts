@@ -1,4 +1,4 @@
-import type { Sample } from './sample';
+import { getTurnCosine, type Sample } from './sample';
 
 /** The steps since the last span closed. */
 export class OpenSpan {
@@ -24,10 +24,7 @@ export class OpenSpan {
         // Receivers read low, by up to a tenth plus 0.2 m/s.
         this.receiverLimitM += fix.speedMps ? (1.1 * fix.speedMps + 0.2) * stepS : stepM;
 
-        const dotProduct =
-            (sample.eastM - last.eastM) * (last.eastM - beforeLast.eastM) +
-            (sample.northM - last.northM) * (last.northM - beforeLast.northM);
-        if (dotProduct < -0.1 * stepM * last.stepM) {
+        if (getTurnCosine(beforeLast, last, sample) < -0.1) {
             this.reversalCount += 1;
             this.lastReversalS = sample.timeS;
         }

@@ -1,10 +1,16 @@
-import { getChordM, isAfterSignalGap, type Sample } from './sample';
+import { clamp } from '@/utils/math';
+import { getChordM, getTurnCosine, isAfterSignalGap, type Sample } from './sample';
 
 /** Slower than this counts as standing still. */
 export const STOP_SPEED_MPS = 0.5;
 
 /** Below a half, because a U-turn covers a path twice its diameter. */
 const SLOW_FRACTION = 0.45;
+const STEADY_TURN_COSINE = 0.7;
+/** A smaller loop cannot be told from a position that drifts in circles. */
+const MIN_LOOP_DIAMETER_M = 15;
+/** Keeps a cyclist's long braking out of the interval. */
+const MAX_SLOW_SPEED_MPS = 1.3;
 
 /** The latest samples, over which the position has stayed in one small area. */
 export interface SlowInterval {
@@ -19,16 +25,33 @@ export interface SlowInterval {
     receiverM: number;
 }
 
+/** A step that continues the previous one at cruising speed is movement, even on a small loop. */
+function isSteadyStep(samples: Sample[], index: number, minSpeedMps: number): boolean {
+    if (index < 2) return false;
+    const previous = samples[index - 1]!;
+    const sample = samples[index]!;
+    const speedsMps = [
+        previous.stepM / previous.stepS,
+        sample.stepM / sample.stepS,
+        sample.fix.speedMps ?? Infinity,
+    ];
+    return (
+        Math.min(...speedsMps) > minSpeedMps &&
+        getTurnCosine(samples[index - 2]!, previous, sample) > STEADY_TURN_COSINE
+    );
+}
+
 /** The trailing interval that falls furthest short of the cruising speed, if any does. */
 export function findSlowInterval(samples: Sample[], cruiseSpeedMps: number): SlowInterval | null {
     const latest = samples.at(-1)!;
-    const slowSpeedMps = Math.max(STOP_SPEED_MPS, SLOW_FRACTION * cruiseSpeedMps);
+    const slowSpeedMps = clamp(SLOW_FRACTION * cruiseSpeedMps, STOP_SPEED_MPS, MAX_SLOW_SPEED_MPS);
     let interval: SlowInterval | null = null;
     let maxDeficitM = 0;
     let furthest = latest;
     let extentM = 0;
     let diameterM = 0;
     let pathM = 0;
+    let steadyM = 0;
     // Some Android phones report speed 0 on every fix, to mean unknown.
     let receiverM = samples.some(({ fix }) => fix.speedMps) ? 0 : Infinity;
     for (let index = samples.length - 1; index > 0; index -= 1) {
@@ -42,12 +65,14 @@ export function findSlowInterval(samples: Sample[], cruiseSpeedMps: number): Slo
         extentM = Math.max(extentM, chordM);
         pathM += stepM;
         receiverM += fix.speedMps === null ? stepM : fix.speedMps * stepS;
-        const deficitM = slowSpeedMps * durationS - Math.min(extentM, receiverM);
+        if (isSteadyStep(samples, index, 1.5 * slowSpeedMps)) steadyM += stepM;
+        const loopM = diameterM > MIN_LOOP_DIAMETER_M ? steadyM : 0;
+        const deficitM = slowSpeedMps * durationS - Math.max(loopM, Math.min(extentM, receiverM));
         if (deficitM > maxDeficitM) {
             maxDeficitM = deficitM;
             interval = { start, durationS, extentM, diameterM, pathM, receiverM };
         }
-        if (deficitM < maxDeficitM - 3 * latest.fix.accuracyM) break;
+        if (deficitM < maxDeficitM - 3 * latest.accuracyM) break;
     }
     return interval;
 }

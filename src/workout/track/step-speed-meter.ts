@@ -3,6 +3,7 @@ import { OPEN_SKY_ACCURACY_M, type Sample } from './sample';
 
 /** At this accuracy, a step and the receiver's speed count equally. */
 const EQUAL_WEIGHT_ACCURACY_M = 6;
+const POSITION_ONLY_NOISE_SCALE = 0.7;
 const BIAS_WINDOW_S = 180;
 const NOISE_BLOCK_S = 5;
 const NOISE_WINDOW_BLOCKS = 90;
@@ -43,7 +44,9 @@ export class StepSpeedMeter {
         this.updateNoise(speedMps, stepS);
         // A poor signal's errors last longer than a block, so comparing blocks understates them.
         const persistence = Math.sqrt(Math.max(1, this.meanAccuracyM / OPEN_SKY_ACCURACY_M));
-        const noiseM2PerS = persistence * this.relativeNoise.value * this.meanAccuracyM ** 2;
+        // Position errors cancel from block to block, so alone they add up to less than they seem.
+        const scale = persistence * (fix.speedMps ? 1 : POSITION_ONLY_NOISE_SCALE);
+        const noiseM2PerS = scale * this.relativeNoise.value * this.meanAccuracyM ** 2;
         return { speedMps, durationS: stepS, noiseM2PerS };
     }
 

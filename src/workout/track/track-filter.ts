@@ -1,11 +1,19 @@
 import type { AcceptedFix } from '../fix';
 import { CurrentSpeed } from './current-speed';
-import { DepartureDetector, getDepartureRadiusM, MIN_DEPARTURE_M } from './departure-detector';
+import { DepartureDetector } from './departure-detector';
+import { JitterMeter } from './jitter-meter';
 import { Odometer } from './odometer';
-import { createSample, getChordM, isAfterSignalGap, type Sample } from './sample';
+import {
+    createSample,
+    getChordM,
+    getNoiseRadiusM,
+    isAfterSignalGap,
+    MIN_NOISE_RADIUS_M,
+    type Sample,
+} from './sample';
 import { findSlowInterval, resemblesStop } from './slow-interval';
 import { StepSpeedMeter, type StepSpeed } from './step-speed-meter';
-import { StopDetector } from './stop-detector';
+import { confirmStop } from './stop-detector';
 
 /** How far back a stop or a departure can be dated. It bounds the work per fix. */
 const HISTORY_S = 60;
@@ -29,7 +37,7 @@ export class TrackFilter {
     private startsStationary = false;
     private currentSpeed = new CurrentSpeed();
     private readonly odometer = new Odometer();
-    private readonly stopDetector = new StopDetector();
+    private readonly jitterMeter = new JitterMeter();
     private readonly stepSpeedMeter = new StepSpeedMeter();
 
     /** `distanceM` never falls. */
@@ -47,7 +55,7 @@ export class TrackFilter {
     }
 
     addFix(fix: AcceptedFix): FilterEvent | null {
-        const sample = createSample(fix, this.samples.at(-1));
+        const sample = createSample(fix, this.samples.at(-1), this.jitterMeter.inferredAccuracyM);
         this.samples.push(sample);
         while ((this.samples[1]?.timeS ?? Infinity) <= sample.timeS - HISTORY_S)
             this.samples.shift();
@@ -77,12 +85,13 @@ export class TrackFilter {
     private addMovingSample(sample: Sample): FilterEvent {
         const previousOdometerM = sample.odometerM;
         this.odometer.addSample(sample);
-        this.stopDetector.addSample(sample);
+        this.jitterMeter.addSample(sample);
 
+        const { jitterMps } = this.jitterMeter;
         const { cruiseSpeedMps } = this.odometer;
         const interval = findSlowInterval(this.samples, cruiseSpeedMps);
         const anchor =
-            interval && this.stopDetector.confirmStop(this.samples, interval, cruiseSpeedMps);
+            interval && confirmStop({ samples: this.samples, interval, cruiseSpeedMps, jitterMps });
         if (anchor) {
             const detector = new DepartureDetector(
                 this.samples.slice(this.samples.indexOf(anchor)),
@@ -94,8 +103,7 @@ export class TrackFilter {
 
         // Published distance cannot be taken back, so what may be a stop earns only a straight line.
         this.mayBeStopped =
-            interval !== null &&
-            resemblesStop(interval, cruiseSpeedMps, getDepartureRadiusM(sample));
+            interval !== null && resemblesStop(interval, cruiseSpeedMps, getNoiseRadiusM(sample));
         const from = interval && this.mayBeStopped ? interval.start : sample;
         this.publishDistance(Math.min(sample.odometerM, from.odometerM + getChordM(from, sample)));
 
@@ -111,7 +119,7 @@ export class TrackFilter {
             return { kind: 'departed', atMs: departure.fix.t };
         }
         // Someone creeping along below the stop speed still covers ground.
-        if (getChordM(stop.anchor, sample) > 2 * getDepartureRadiusM(sample)) {
+        if (getChordM(stop.anchor, sample) > 2 * getNoiseRadiusM(sample)) {
             sample.odometerM = stop.anchor.odometerM + getChordM(stop.anchor, sample);
             stop.anchor = sample;
             this.publishDistance(sample.odometerM);
@@ -133,7 +141,11 @@ export class TrackFilter {
         this.samples = [start];
         this.odometer.restartAt(start);
         for (const fix of movingFixes) {
-            const sample = createSample(fix, this.samples.at(-1));
+            const sample = createSample(
+                fix,
+                this.samples.at(-1),
+                this.jitterMeter.inferredAccuracyM,
+            );
             this.odometer.addSample(sample);
             this.samples.push(sample);
         }
@@ -142,7 +154,7 @@ export class TrackFilter {
 
     private publishDistance(estimateM: number): void {
         // Until the start is left behind, movement cannot be told from noise.
-        if (this.distanceM === 0 && getChordM(ORIGIN, this.samples.at(-1)!) < MIN_DEPARTURE_M)
+        if (this.distanceM === 0 && getChordM(ORIGIN, this.samples.at(-1)!) < MIN_NOISE_RADIUS_M)
             return;
         this.distanceM = Math.max(this.distanceM, estimateM);
     }

@@ -68,7 +68,10 @@ export class TrackRecorder {
         this.lastFix = fix;
         const pause = this.clock.findLatestPause(fix.t);
         if (!previous || pause?.kind !== 'manual') return [fix];
-        const canInterpolate = fix.t - previous.t <= MAX_INTERPOLATION_MS;
+        const stepMs = fix.t - previous.t;
+        const pausedMs = Math.min(fix.t, pause.endMs) - Math.max(previous.t, pause.startMs);
+        // A short pause inside a long signal gap must not cost the whole gap.
+        const canInterpolate = stepMs <= MAX_INTERPOLATION_MS || pausedMs <= stepMs / 2;
         // A fix at the very instant of Resume may have arrived first, and been dropped as paused.
         const edges = [...new Set([pause.startMs, pause.endMs])]
             .filter((edgeMs) => edgeMs === previous.t || (canInterpolate && edgeMs > previous.t))
