@@ -11,6 +11,8 @@ export function spawnExpo(args: string[], env: Record<string, string> = {}): Chi
             EXPO_NO_TELEMETRY: '1',
             EXPO_UNSTABLE_HEADLESS: '1',
             BROWSER: 'none',
+            // Metro cannot serve a lazy import that lies outside its project root.
+            EXPO_NO_METRO_LAZY: '1',
             ...env,
         },
     });

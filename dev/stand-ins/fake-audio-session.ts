@@ -3,6 +3,7 @@ import { Emitter } from '@/utils/emitter';
 
 export class FakeAudioSession implements AudioSession {
     isOpen = false;
+    private hasHeadphones = true;
     readonly heartbeats = new Emitter();
     readonly interruptions = new Emitter<AudioInterruption>();
     readonly onHeartbeat = this.heartbeats.subscribe;
@@ -10,6 +11,7 @@ export class FakeAudioSession implements AudioSession {
 
     async open(): Promise<void> {
         this.isOpen = true;
+        if (this.hasHeadphones) this.interruptions.emit('headphonesConnected');
     }
 
     async close(): Promise<void> {
@@ -21,6 +23,8 @@ export class FakeAudioSession implements AudioSession {
     }
 
     emitInterruption(interruption: AudioInterruption): void {
+        if (interruption.startsWith('headphones'))
+            this.hasHeadphones = interruption === 'headphonesConnected';
         if (this.isOpen) this.interruptions.emit(interruption);
     }
 }

@@ -38,7 +38,7 @@ export function createAudioSession(
     const enqueue = createSerialQueue();
     const cleanups: Unsubscribe[] = [];
 
-    async function open(): Promise<void> {
+    async function openSession(): Promise<void> {
         if (cleanups.length > 0) return;
         await setAudioModeAsync({
             playsInSilentMode: true,
@@ -54,13 +54,13 @@ export function createAudioSession(
         if (Platform.OS === 'android') cleanups.push(startMediaService(controls, lifecycle));
     }
 
-    async function close(): Promise<void> {
+    async function closeSession(): Promise<void> {
         cleanups.splice(0).forEach((cleanup) => cleanup());
     }
 
     return {
-        open: () => enqueue(open),
-        close: () => enqueue(close),
+        open: () => enqueue(openSession),
+        close: () => enqueue(closeSession),
         onHeartbeat: heartbeats.subscribe,
         onInterruption: interruptions.subscribe,
     };

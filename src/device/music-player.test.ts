@@ -140,10 +140,24 @@ test('shows the current track on the media controls', () => {
 describe('around a call on iOS', () => {
     beforeEach(() => setPlatform('ios'));
 
-    test('play does not throw', async () => {
-        const { player } = await startPlaying();
+    test('a play that the system refuses is retried', async () => {
+        const { player, nativePlayer } = await startPlaying();
+        player.pause();
+        jest.useFakeTimers();
         nativeAudio.isInCall = true;
-        expect(() => player.play()).not.toThrow();
+        player.play();
+        nativeAudio.isInCall = false;
+        jest.advanceTimersByTime(1000);
+        jest.useRealTimers();
+        expect(nativePlayer.playing).toBe(true);
+    });
+
+    test('the rate is restored when the library resumes at rate 1', async () => {
+        const { player, nativePlayer } = await startPlaying();
+        player.setRate(0.75);
+        nativePlayer.setState({ playbackRate: 1 });
+        await flushEvents();
+        expect(nativePlayer.playbackRate).toBe(0.75);
     });
 
     test("the system's pause is not reported as the user's", async () => {

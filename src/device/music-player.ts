@@ -5,6 +5,8 @@ import type { MusicPlayer, PlayerEvent } from '@/ports/audio';
 import type { MusicTrack } from '@/ports/music-library';
 import { Emitter } from '@/utils/emitter';
 
+const PLAY_RETRY_MS = 1000;
+
 export interface MediaControls {
     /** Starts or stops Android's media service. Starting it throws in the background. */
     setMediaControlsActive(isActive: boolean): void;
@@ -22,6 +24,8 @@ export function createMusicPlayer(
     let currentTrack: MusicTrack | null = null;
     let phase: 'idle' | 'loading' | 'loaded' = 'idle';
     let volume = 1;
+    let rate = 1;
+    let playRetryTimer: ReturnType<typeof setTimeout> | undefined;
     let shouldPlay = false;
     let wasPlaying = false;
 
@@ -63,16 +67,32 @@ export function createMusicPlayer(
         if (status.playing !== wasPlaying && status.playing === player.playing) {
             handlePlayingChange(status.playing);
         }
-        if (status.playing && shouldPlay) events.emit('progress');
+        if (!status.playing || !shouldPlay) return;
+        // On iOS, expo-audio resumes after an interruption at rate 1.
+        if (Platform.OS === 'ios' && status.playbackRate === 1 && rate !== 1) setRate(rate);
+        events.emit('progress');
     }
 
-    function pause(): void {
+    function startPlayback(): void {
+        clearTimeout(playRetryTimer);
+        shouldPlay = true;
+        try {
+            player.play();
+        } catch {
+            // iOS refuses to activate the session until shortly after a call has ended.
+            playRetryTimer = setTimeout(startPlayback, PLAY_RETRY_MS);
+        }
+    }
+
+    function pausePlayback(): void {
+        clearTimeout(playRetryTimer);
         shouldPlay = false;
         wasPlaying = false;
         player.pause();
     }
 
-    function setRate(rate: number): void {
+    function setRate(newRate: number): void {
+        rate = newRate;
         // Lower qualities let the pitch follow the rate.
         player.setPlaybackRate(rate, 'high');
     }
@@ -82,7 +102,7 @@ export function createMusicPlayer(
     return {
         loadTrack(track, options) {
             // `replace` would start the new track if the old one were playing.
-            pause();
+            pausePlayback();
             currentTrack = track;
             player.loop = false;
             try {
@@ -100,15 +120,8 @@ export function createMusicPlayer(
             player.volume = volume;
             player.updateLockScreenMetadata(getMetadata());
         },
-        play() {
-            shouldPlay = true;
-            try {
-                player.play();
-            } catch {
-                // iOS refuses to activate the session during a call. `callEnded` prompts a retry.
-            }
-        },
-        pause,
+        play: startPlayback,
+        pause: pausePlayback,
         setRate,
         setVolume(newVolume) {
             volume = newVolume;

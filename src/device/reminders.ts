@@ -17,7 +17,7 @@ function createTrigger(delayS: number): Notifications.NotificationTriggerInput {
 export function createReminderScheduler(notificationSetup: Promise<void>): ReminderScheduler {
     const enqueue = createSerialQueue();
 
-    async function schedule({ id, title, body, delayS }: Reminder): Promise<void> {
+    async function scheduleNotification({ id, title, body, delayS }: Reminder): Promise<void> {
         await notificationSetup;
         // On Android, an immediate notification does not replace a pending one with its id.
         if (delayS <= 0) await Notifications.cancelScheduledNotificationAsync(id);
@@ -28,13 +28,13 @@ export function createReminderScheduler(notificationSetup: Promise<void>): Remin
         });
     }
 
-    async function cancel(id: ReminderId): Promise<void> {
+    async function cancelNotification(id: ReminderId): Promise<void> {
         await Notifications.cancelScheduledNotificationAsync(id);
         await Notifications.dismissNotificationAsync(id);
     }
 
     return {
-        scheduleReminder: (reminder) => enqueue(() => schedule(reminder)),
-        cancelReminder: (id) => enqueue(() => cancel(id)),
+        scheduleReminder: (reminder) => enqueue(() => scheduleNotification(reminder)),
+        cancelReminder: (id) => enqueue(() => cancelNotification(id)),
     };
 }

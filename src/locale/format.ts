@@ -12,8 +12,10 @@ import { t } from '.';
 /** "9:03" or "1:09:03" */
 export function formatDuration(durationS: number): string {
     const { hours, minutes, seconds } = splitDuration(durationS);
-    const pad = (value: number) => String(value).padStart(2, '0');
-    return hours > 0 ? `${hours}:${pad(minutes)}:${pad(seconds)}` : `${minutes}:${pad(seconds)}`;
+    const padTwoDigits = (value: number) => String(value).padStart(2, '0');
+    return hours > 0
+        ? `${hours}:${padTwoDigits(minutes)}:${padTwoDigits(seconds)}`
+        : `${minutes}:${padTwoDigits(seconds)}`;
 }
 
 /** "54 s" or "12:34", without a sign. */

@@ -11,7 +11,7 @@ export interface AudioSession {
     close(): Promise<void>;
     /** Fires about once a second while open, even when the phone is locked and no music plays. */
     onHeartbeat: Subscribe;
-    /** Fires while open. A call already under way is reported on opening. */
+    /** Fires while open. On opening, it reports a call under way and connected headphones. */
     onInterruption: Subscribe<AudioInterruption>;
 }
 

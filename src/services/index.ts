@@ -51,7 +51,7 @@ export function createServices(ports: Ports) {
         permissions,
         playlist,
         profile,
-        signal: new SignalService(context),
+        signal: new SignalService(context, permissions),
         summary,
         toast: new ToastService(context),
         voice,

@@ -49,3 +49,12 @@ test('a fix can be the first point for 5 s', async () => {
     await phone.advanceSeconds(1);
     expect(phone.services.signal.getFreshFix()).toBeNull();
 });
+
+test('the location switch is noticed without the app leaving the foreground', async () => {
+    phone.permissions.state.isLocationServiceOn = false;
+    await phone.advanceSeconds(2);
+    expect(phone.location.isReceiverOn).toBe(false);
+    phone.permissions.state.isLocationServiceOn = true;
+    await phone.advanceSeconds(2);
+    expect(phone.location.isReceiverOn).toBe(true);
+});

@@ -3,19 +3,23 @@ import type { Fix } from '@/workout/fix';
 import { isUsableFix } from '@/workout/track/fix-gate';
 import { SIGNAL_TIMEOUT_S } from '@/workout/track/sample';
 import type { ServiceContext } from './context';
-import { findLocationProblem } from './permissions';
+import { findLocationProblem, type PermissionService } from './permissions';
 
 const MAX_FRESH_AGE_MS = 5000;
 
 /** The signal meter on Setup. Positioning runs only while that screen is really on view. */
 export class SignalService {
     private isSetupVisible = false;
-    private subscriptions: Unsubscribe[] = [];
+    private stopWatch: Unsubscribe | null = null;
+    private stopPolling: Unsubscribe | null = null;
     private latest: { fix: Fix; uptimeMs: number } | null = null;
     private previousFixMs = -Infinity;
     private isKeptAwake = false;
 
-    constructor(private readonly context: ServiceContext) {
+    constructor(
+        private readonly context: ServiceContext,
+        private readonly permissions: PermissionService,
+    ) {
         context.ports.lifecycle.onForegroundChange(() => this.updateWatch());
         context.stores.permissions.subscribe(() => this.updateWatch());
     }
@@ -34,17 +38,25 @@ export class SignalService {
         const { ports, stores } = this.context;
         const { state } = stores.permissions.getState();
         const canLocate = state !== null && findLocationProblem(state) === null;
-        const shouldWatch = this.isSetupVisible && ports.lifecycle.isForeground() && canLocate;
-        if (shouldWatch === this.subscriptions.length > 0) return;
+        const isOnView = this.isSetupVisible && ports.lifecycle.isForeground();
 
-        this.subscriptions.forEach((unsubscribe) => unsubscribe());
-        this.latest = null;
-        this.subscriptions = shouldWatch
-            ? [
-                  ports.location.watchSignal((fix) => this.handleFix(fix)),
-                  ports.clock.startInterval(() => this.publishSignal(), 1000),
-              ]
-            : [];
+        this.stopPolling?.();
+        this.stopPolling = isOnView
+            ? ports.clock.startInterval(() => this.pollSignal(), 1000)
+            : null;
+        if (isOnView && canLocate) {
+            this.stopWatch ??= ports.location.watchSignal((fix) => this.handleFix(fix));
+        } else {
+            this.stopWatch?.();
+            this.stopWatch = null;
+            this.latest = null;
+        }
+        this.publishSignal();
+    }
+
+    private pollSignal(): void {
+        // Android's quick settings can switch location without the app leaving the foreground.
+        if (!this.getFreshFix()) void this.permissions.refreshState();
         this.publishSignal();
     }
 
@@ -68,7 +80,7 @@ export class SignalService {
         const fix = this.getLatestAgeMs() < SIGNAL_TIMEOUT_S * 1000 ? this.latest!.fix : null;
         this.context.stores.signal.setState({ accuracyM: fix?.accuracyM ?? null });
 
-        const isWaiting = this.subscriptions.length > 0 && !(fix && isUsableFix(fix));
+        const isWaiting = this.stopWatch !== null && !(fix && isUsableFix(fix));
         if (isWaiting !== this.isKeptAwake) this.context.ports.wakeLock.setKeepAwake(isWaiting);
         this.isKeptAwake = isWaiting;
     }

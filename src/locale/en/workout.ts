@@ -42,7 +42,7 @@ export const workout = {
         voiceOnly: 'No music in this workout',
         workoutPaused: 'Paused',
         call: 'Quiet during your call',
-        headphones: 'Headphones disconnected',
+        headphones: 'Paused: no headphones',
         mediaControls: 'Paused',
     },
     reminders: {

@@ -99,6 +99,13 @@ test('headphones lost during a call keep the music off after it', async () => {
     expect(phone.player.isPlaying).toBe(false);
 });
 
+test('music that the user paused stays paused after a call', async () => {
+    const { phone } = await startLiveRun();
+    phone.player.events.emit('pausedExternally');
+    ['callStarted', 'callEnded'].forEach((event) => phone.audioSession.emitInterruption(event));
+    expect(phone.player.isPlaying).toBe(false);
+});
+
 test('the user can choose to play without headphones', async () => {
     const { phone } = await startLiveRun();
     phone.audioSession.emitInterruption('headphonesDisconnected');

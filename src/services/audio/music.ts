@@ -55,7 +55,7 @@ export class MusicService {
         this.playback.applyState({ rate });
     }
 
-    /** The user's explicit wish, and so the only way to move music onto the speaker. */
+    /** A press of Play: the only way to move music onto the speaker. */
     resumePlayback(): void {
         this.setPauseReason('headphones', false);
         this.setPauseReason('mediaControls', false);
@@ -137,8 +137,6 @@ export class MusicService {
 
     private handleInterruption(interruption: AudioInterruption): void {
         const isStart = interruption === 'callStarted' || interruption === 'headphonesDisconnected';
-        // The system may have paused the player first, which looks like a press of Pause.
-        if (!isStart) this.setPauseReason('mediaControls', false);
         this.setPauseReason(interruption.startsWith('call') ? 'call' : 'headphones', isStart);
     }
 }

@@ -46,6 +46,8 @@ export class LiveWorkoutService {
         }
         if (this.session && this.session.tracker.getStatus() !== 'finished') {
             diagnostics.logEvent('workout.restored');
+            // The system can relaunch the app unattended. The session lifts this if it finds headphones.
+            this.dependencies.music.setPauseReason('headphones', true);
             this.driver = new WorkoutDriver(this.context, this.dependencies, this.session);
             this.driver.tick();
             return;

@@ -68,8 +68,15 @@ class FakeAudioPlayer extends globalThis.expo.SharedObject {
 
     /** The status is a snapshot that reaches JavaScript later. */
     sendStatus(overrides = {}) {
-        const { playing, isLoaded } = this;
-        const status = { playing, isLoaded, didJustFinish: false, error: null, ...overrides };
+        const { playing, isLoaded, playbackRate } = this;
+        const status = {
+            playing,
+            isLoaded,
+            playbackRate,
+            didJustFinish: false,
+            error: null,
+            ...overrides,
+        };
         setImmediate(() => this.emit('playbackStatusUpdate', status));
     }
 }

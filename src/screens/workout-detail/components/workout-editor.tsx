@@ -37,7 +37,6 @@ export function WorkoutEditor({ workout }: { workout: Workout }) {
         <Screen
             kind="subpage"
             title={t('workoutDetail.edit.title')}
-            // In the header, where the keyboard cannot cover it.
             footer={<Button size="large" label={t('common.save')} onPress={saveChanges} />}
         >
             <TextField
