@@ -12,6 +12,7 @@ interface RouteVertex extends Position {
 
 export interface ColoredLine {
     segmentColor: SegmentColor;
+    lengthM: number;
     vertices: RouteVertex[];
 }
 
@@ -41,6 +42,10 @@ export function createRouteLines(segments: Segment[]): ColoredLine[] {
     return mergeSegments(segments).map(({ segmentColor, points }) => {
         const vertices = points.map((point) => createVertex(origin, point));
         // `simplify` returns a subset of the objects passed to it.
-        return { segmentColor, vertices: simplify(vertices, TOLERANCE_M) as RouteVertex[] };
+        return {
+            segmentColor,
+            lengthM: points.at(-1)!.distanceM - points[0]!.distanceM,
+            vertices: simplify(vertices, TOLERANCE_M) as RouteVertex[],
+        };
     });
 }

@@ -3,6 +3,7 @@ import { createRouteDrawing } from './route-drawing';
 function createLine(segmentColor, [startX, startY], [endX, endY]) {
     return {
         segmentColor,
+        lengthM: Math.hypot(endX - startX, endY - startY),
         vertices: [
             { x: startX, y: startY },
             { x: endX, y: endY },
@@ -27,4 +28,12 @@ test('separate lines of one colour are not joined', () => {
 test('a route with no extent is a dot in the centre', () => {
     const drawing = createRouteDrawing([createLine('red', [0, 0], [0, 0])], 400, 256);
     expect(drawing.paths.red).toBe('M200,128L200,128');
+});
+
+test('scattered slow metres do not paint over a long green route', () => {
+    const lines = Array.from({ length: 400 }, (_, index) => [
+        createLine('green', [0, 100 * index], [0, 100 * index + 75]),
+        createLine('yellow', [0, 100 * index + 75], [0, 100 * index + 100]),
+    ]).flat();
+    expect(createRouteDrawing(lines, 400, 256).paths.yellow).toBe('');
 });

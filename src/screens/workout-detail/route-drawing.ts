@@ -1,3 +1,4 @@
+import { maxBy } from 'es-toolkit/array';
 import simplify from 'simplify-js';
 import { roundTo } from '@/utils/math';
 import type { ColoredLine } from '@/workout/route-lines';
@@ -6,6 +7,7 @@ import type { SegmentColor } from '@/workout/segments';
 /** In drawing order: where laps overlap, the slower colour shows. */
 export const SEGMENT_COLORS: SegmentColor[] = ['green', 'yellow', 'red'];
 
+export const STROKE_WIDTH = 4.5;
 const PADDING = 28;
 const TOLERANCE = 0.5;
 /** Keeps a few metres of positioning error from filling the picture. */
@@ -29,6 +31,28 @@ function getExtent(values: number[]): { center: number; length: number } {
     return { center: (min + max) / 2, length: Math.max(MIN_EXTENT_M, max - min) };
 }
 
+/** Lines shorter than the stroke is wide would each draw as a dot, so they take their majority colour. */
+function recolorShortLines(lines: ColoredLine[], minLengthM: number): ColoredLine[] {
+    const recolored: ColoredLine[] = [];
+    let lengthsM = { green: 0, yellow: 0, red: 0 };
+    lines.forEach((line, index) => {
+        lengthsM[line.segmentColor] += line.lengthM;
+        if (
+            lengthsM.green + lengthsM.yellow + lengthsM.red < minLengthM &&
+            index < lines.length - 1
+        )
+            return;
+        const segmentColor = maxBy(SEGMENT_COLORS, (color) => lengthsM[color])!;
+        recolored.push(
+            ...lines
+                .slice(recolored.length, index + 1)
+                .map((member) => ({ ...member, segmentColor })),
+        );
+        lengthsM = { green: 0, yellow: 0, red: 0 };
+    });
+    return recolored;
+}
+
 /** Centres `lines`, which must not be empty, in a picture with north up and one scale. */
 export function createRouteDrawing(
     lines: ColoredLine[],
@@ -48,7 +72,7 @@ export function createRouteDrawing(
     });
 
     const paths = { green: '', yellow: '', red: '' };
-    for (const { segmentColor, vertices } of lines) {
+    for (const { segmentColor, vertices } of recolorShortLines(lines, STROKE_WIDTH / scale)) {
         const points = simplify(vertices, TOLERANCE / scale).map(projectPoint);
         paths[segmentColor] += `M${points.map(({ x, y }) => `${x},${y}`).join('L')}`;
     }

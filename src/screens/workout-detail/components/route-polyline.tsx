@@ -3,7 +3,7 @@ import Svg, { G, Path } from 'react-native-svg';
 import { t } from '@/locale';
 import { FILLS } from '@/theme/tokens';
 import type { ColoredLine } from '@/workout/route-lines';
-import { createRouteDrawing, SEGMENT_COLORS } from '../route-drawing';
+import { createRouteDrawing, SEGMENT_COLORS, STROKE_WIDTH } from '../route-drawing';
 import { RouteMarker } from './route-marker';
 
 /** About a card's width. On a narrower phone, the picture is scaled down. */
@@ -24,7 +24,7 @@ export function RoutePolyline({ lines, height }: { lines: ColoredLine[]; height:
                             testID={`route-${color}`}
                             d={paths[color]}
                             stroke={FILLS[color]}
-                            strokeWidth={4.5}
+                            strokeWidth={STROKE_WIDTH}
                         />
                     ))}
                 </G>
