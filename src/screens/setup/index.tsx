@@ -83,7 +83,7 @@ export function SetupScreen() {
             <ActivityPicker isLabelHidden value={form.draft.activity} onChange={form.setActivity} />
             <DistancePicker form={form} hasTriedStart={hasTriedStart} />
             <TargetTimeCard form={form} />
-            <MusicCard />
+            <MusicCard activity={form.draft.activity} />
             <PermissionWarnings />
         </Screen>
     );

@@ -1,3 +1,4 @@
+import type { Activity } from '@rubato/contract';
 import { router } from 'expo-router';
 import Music from 'lucide-react-native/icons/music';
 import Play from 'lucide-react-native/icons/play';
@@ -14,6 +15,9 @@ import { t } from '@/locale';
 import { formatRate } from '@/locale/format';
 import type { MusicTrack } from '@/ports/music-library';
 
+/** Beats are listed slowest first. */
+const BEAT_INDEXES: Record<Activity, number> = { walk: 0, jog: 1, run: -1, cycle: -1 };
+
 function summarizeTracks(tracks: MusicTrack[]): string {
     if (tracks.length <= 1) return tracks[0]?.title ?? t('music.voiceOnly');
     const minuteCount = Math.round(
@@ -25,7 +29,7 @@ function summarizeTracks(tracks: MusicTrack[]): string {
         : trackCount;
 }
 
-export function MusicCard() {
+export function MusicCard({ activity }: { activity: Activity }) {
     const { playlist, musicPreview } = useServices();
     const tracks = useAppStore('playlist', (state) => state.pickedTracks ?? state.songs) ?? [];
     const previewRate = useAppStore('music', (state) => state.previewRate);
@@ -54,7 +58,7 @@ export function MusicCard() {
         return {
             icon: Plus,
             label: t('music.addBeat'),
-            onPress: () => playlist.addTrack(playlist.listBeats().at(-1)!),
+            onPress: () => playlist.addTrack(playlist.listBeats().at(BEAT_INDEXES[activity])!),
         };
     }
 
