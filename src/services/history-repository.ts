@@ -1,4 +1,10 @@
-import { computeScore, decodeTrack, type EncodedTrack } from '@rubato/contract';
+import {
+    computeScore,
+    decodeTrack,
+    isScorePossible,
+    type Score,
+    type EncodedTrack,
+} from '@rubato/contract';
 import { HistoryStorage, type OwnedAchievement } from '@/storage/history-storage';
 import { openOutboxStorage, type RecordCollection, type Tombstone } from '@/storage/outbox-storage';
 import { isUnsent } from '@/workout/send-status';
@@ -41,6 +47,12 @@ export class HistoryRepository {
         return this.storage.readTrack(workout);
     }
 
+    /** Null if the server would refuse it, as for a ride that was recorded as a run. */
+    computeValidScore(workout: Workout): Score | null {
+        const score = computeScore(workout, decodeTrack(this.readTrack(workout)));
+        return isScorePossible(score) ? score : null;
+    }
+
     /** The record is written last, so a kill cannot leave a workout without its track. */
     insertWorkout(
         workout: StoredWorkout,
@@ -63,11 +75,12 @@ export class HistoryRepository {
 
     /** `cloudStatus` is `sent` if the deletion came from the cloud. */
     deleteWorkout(workout: Workout, cloudStatus: 'pending' | 'sent'): void {
-        const { id, userId, leaderboardStatus } = workout;
+        const { id, userId } = workout;
         if (userId) {
-            const score = isUnsent(leaderboardStatus)
-                ? computeScore(workout, decodeTrack(this.readTrack(workout)))
+            const score = isUnsent(workout.leaderboardStatus)
+                ? this.computeValidScore(workout)
                 : null;
+            const leaderboardStatus = score ? workout.leaderboardStatus : 'none';
             // This write commits the deletion: after a kill, the next launch does the rest.
             this.putTombstone({ id, userId, cloudStatus, leaderboardStatus, score });
         }

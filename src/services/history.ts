@@ -1,5 +1,6 @@
 import {
     decodeTrack,
+    EDITABLE_FIELDS,
     encodeTrack,
     findNewAchievements,
     getAchievementProgress,
@@ -57,12 +58,15 @@ export class HistoryService {
         // The caller's copy may be stale: a pull can change or delete the workout at any time.
         const workout = this.findWorkout(id);
         if (!workout) return false;
-        // The later edit wins in the cloud, so this must advance even if the clock was set back.
-        const updatedMs = Math.max(
-            this.context.ports.clock.getTimeMs(),
-            Date.parse(workout.updatedAt) + 1,
-        );
-        const edit = { ...textSchema.parse(text), updatedAt: new Date(updatedMs).toISOString() };
+        const edit: Partial<Workout> = textSchema.parse(text);
+        for (const field of EDITABLE_FIELDS.filter((name) => text[name] !== workout[name])) {
+            // The later edit wins in the cloud, so this must advance even if the clock was set back.
+            const updatedMs = Math.max(
+                this.context.ports.clock.getTimeMs(),
+                Date.parse(workout[`${field}UpdatedAt`]) + 1,
+            );
+            edit[`${field}UpdatedAt`] = new Date(updatedMs).toISOString();
+        }
         const cloudStatus = workout.userId ? 'pending' : 'none';
         return this.commitChange(() =>
             this.repository.updateWorkout(workout, { ...edit, cloudStatus }),

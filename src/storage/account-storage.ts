@@ -33,6 +33,19 @@ export class AccountStorage {
         this.store.removeKey('account');
     }
 
+    /** The account that `email` last signed in to on this phone. */
+    readAccountId(email: string): string | null {
+        return readRecord(this.store, `accountId.${email}`, z.uuid());
+    }
+
+    writeAccountId({ email, id }: Account): void {
+        writeRecord(this.store, `accountId.${email}`, id);
+    }
+
+    removeAccountId(email: string): void {
+        this.store.removeKey(`accountId.${email}`);
+    }
+
     readServices(): ConfiguredServices | null {
         return readRecord(this.store, 'services', configuredServicesSchema);
     }

@@ -1,6 +1,7 @@
 import {
     MAX_TARGET_DISTANCE_M,
     MAX_TARGET_TIME_S,
+    MIN_FOOT_PACE_S_PER_KM,
     MIN_TARGET_DISTANCE_M,
     MIN_TARGET_TIME_S,
     type Activity,
@@ -24,8 +25,7 @@ export const DEFAULT_GOALS: Record<Activity, Goal> = {
     cycle: { activity: 'cycle', targetDistanceM: 10_000, targetTimeS: 1800 },
 };
 
-const FASTEST_ON_FOOT_S_PER_KM = 150;
-const FASTEST_CYCLING_S_PER_KM = 60;
+const MIN_CYCLING_PACE_S_PER_KM = 60;
 
 export type TargetTimeError = 'timeOutOfRange' | 'tooFast' | 'tooSlow';
 
@@ -44,8 +44,7 @@ export function isTargetDistanceInRange(distanceM: number): boolean {
 export function validateTargetTime(goal: Goal): TargetTimeError | null {
     const { activity, targetDistanceM, targetTimeS } = goal;
     if (targetTimeS < MIN_TARGET_TIME_S || targetTimeS > MAX_TARGET_TIME_S) return 'timeOutOfRange';
-    const fastestSPerKm =
-        activity === 'cycle' ? FASTEST_CYCLING_S_PER_KM : FASTEST_ON_FOOT_S_PER_KM;
+    const fastestSPerKm = activity === 'cycle' ? MIN_CYCLING_PACE_S_PER_KM : MIN_FOOT_PACE_S_PER_KM;
     if (targetTimeS * 1000 < fastestSPerKm * targetDistanceM) return 'tooFast';
     return getTargetSpeedMps(goal) < STOP_SPEED_MPS ? 'tooSlow' : null;
 }

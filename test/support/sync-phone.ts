@@ -92,7 +92,7 @@ export class SyncPhone extends VirtualPhone {
 }
 
 /** A phone that talks to an in-memory server. An `email` of null leaves it signed out. */
-export async function startSyncScene({
+export async function startSyncFixture({
     server = new MemoryServer(),
     email = EMAIL,
     ports = {},

@@ -14,6 +14,8 @@ export async function startMailCatcher() {
         closeTimeout: 100,
         onMailFrom: (_address, _session, callback) =>
             callback(behavior.isRejecting ? new Error('Simulated outage') : null),
+        onRcptTo: ({ address }, _session, callback) =>
+            callback(address.endsWith('.invalid') ? new Error('Unknown recipient') : null),
         onData(stream, _session, callback) {
             buffer(stream)
                 .then((source) => PostalMime.parse(source))

@@ -1,6 +1,7 @@
 import {
     findNewAchievements,
     getAchievementProgress,
+    mergeEdits,
     WORKOUT_PAGE_SIZE,
     type Achievement,
     type AchievementCode,
@@ -38,7 +39,7 @@ export class MemoryCloud {
         track,
         achievements = [],
     }: WorkoutUpload): WorkoutChange {
-        const { id, title, notes, updatedAt } = summary;
+        const { id } = summary;
         const stored = this.entries.get(id)?.workout;
         if (stored === undefined && !track) throw new BackendError('trackRequired');
         this.keepEarliestAchievements(achievements);
@@ -51,11 +52,9 @@ export class MemoryCloud {
             this.keepEarliestAchievements(
                 findNewAchievements(summary, progress, [...this.achievements.keys()]),
             );
-        } else if (stored && Date.parse(updatedAt) > Date.parse(stored.summary.updatedAt)) {
-            this.putEntry(id, {
-                ...stored,
-                summary: { ...stored.summary, title, notes, updatedAt },
-            });
+        } else if (stored) {
+            const merged = mergeEdits(stored.summary, summary);
+            if (merged !== stored.summary) this.putEntry(id, { ...stored, summary: merged });
         }
         return convertToChange(this.entries.get(id)!);
     }

@@ -13,7 +13,7 @@ export const BOARDS = ['totalDistance', 'best5k', 'best10k'] as const;
 export type Board = (typeof BOARDS)[number];
 
 /** 2:30 per km, which is faster than the world records for 5 km and beyond. */
-const MIN_FOOT_PACE_S_PER_KM = 150;
+export const MIN_FOOT_PACE_S_PER_KM = 150;
 /** Best times are rounded to whole seconds, so they can disagree by this much. */
 const ROUNDING_TOLERANCE_S = 2;
 

@@ -37,8 +37,9 @@ export const workoutSummarySchema = goalSchema.extend({
     title: z.string().max(MAX_TITLE_LENGTH),
     notes: z.string().max(MAX_NOTES_LENGTH),
     countryCode: z.string().length(2).nullable(),
-    /** When the title or notes last changed. The later edit wins between two copies. */
-    updatedAt: z.iso.datetime(),
+    /** Between two copies, the later edit of each text wins. */
+    titleUpdatedAt: z.iso.datetime(),
+    notesUpdatedAt: z.iso.datetime(),
 });
 export type WorkoutSummary = z.infer<typeof workoutSummarySchema>;
 

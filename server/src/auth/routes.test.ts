@@ -34,6 +34,13 @@ describe('sign-in codes', () => {
         expect(body.account).toEqual(account);
     });
 
+    test('reports an address that the mail server rejects', async () => {
+        const { body } = await server.anonymous.post('/auth/code', {
+            email: 'ada@example.invalid',
+        });
+        expect(body.error.code).toBe('undeliverableEmail');
+    });
+
     test('accepts a code once, also when submitted concurrently', async () => {
         const credentials = await requestCode();
         const responses = await Promise.all([1, 2, 3].map(() => logIn(credentials)));

@@ -5,7 +5,17 @@ import {
 } from '@rubato/contract';
 import { randomInt } from 'node:crypto';
 import type { Context } from '../context';
-import { awaitUpstream } from '../http/api-error';
+import { ApiError, awaitUpstream } from '../http/api-error';
+
+/** The SMTP error is not kept as a cause, because it quotes the address and would be logged. */
+function rethrowDeliveryError(error: { command?: string; responseCode?: number }): never {
+    if (error.command !== 'RCPT TO') throw error;
+    const isPermanent = (error.responseCode ?? 0) >= 500;
+    throw new ApiError(
+        isPermanent ? 'undeliverableEmail' : 'upstreamUnavailable',
+        `The mail server rejected the recipient with status ${error.responseCode}`,
+    );
+}
 
 /** Replaces any earlier code. It never reads `users`, so it cannot reveal who has an account. */
 export async function sendSignInCode(
@@ -33,7 +43,7 @@ export async function sendSignInCode(
             'If you did not ask for it, you can ignore this email.',
         ].join('\n\n'),
     });
-    await awaitUpstream('The mail server', delivery);
+    await awaitUpstream('The mail server', delivery.catch(rethrowDeliveryError));
 }
 
 /** Returns whether `code` is valid for `email`. A valid code is deleted. */

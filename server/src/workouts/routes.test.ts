@@ -21,7 +21,12 @@ beforeEach(async () => {
 function createEdit(changes) {
     return {
         formatVersion: 1,
-        summary: { ...upload.summary, updatedAt: '2026-06-01T00:00:00Z', ...changes },
+        summary: {
+            ...upload.summary,
+            titleUpdatedAt: '2026-06-01T00:00:00Z',
+            notesUpdatedAt: '2026-06-01T00:00:00Z',
+            ...changes,
+        },
     };
 }
 
@@ -55,7 +60,7 @@ describe('uploads', () => {
         await user.post('/workouts', upload);
         await user.post(
             '/workouts',
-            createEdit({ title: 'Later', updatedAt: '2026-06-01T00:00:00.500Z' }),
+            createEdit({ title: 'Later', titleUpdatedAt: '2026-06-01T00:00:00.500Z' }),
         );
         const { body } = await user.post('/workouts', createEdit({ title: 'Earlier' }));
         expect(body.summary.title).toBe('Later');

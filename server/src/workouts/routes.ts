@@ -17,7 +17,7 @@ export const workoutRoutes = [
     defineRoute({
         method: 'post',
         path: '/workouts',
-        summary: 'Upload a workout or an edit; idempotent, and the later updatedAt wins',
+        summary: 'Upload a workout or an edit; idempotent, and the later edit of each text wins',
         auth: 'required',
         body: workoutUploadSchema,
         maxBodyBytes: MAX_WORKOUT_BODY_BYTES,

@@ -1,4 +1,5 @@
 import {
+    mergeEdits,
     WORKOUT_FORMAT_VERSION,
     type WorkoutChange,
     type WorkoutSummary,
@@ -53,10 +54,11 @@ async function applyEdit(
     trx: Knex.Transaction,
     userId: string,
     stored: WorkoutSummary | null,
-    { title, notes, updatedAt }: WorkoutSummary,
+    uploaded: WorkoutSummary,
 ): Promise<WorkoutSummary | null> {
-    if (!stored || Date.parse(updatedAt) <= Date.parse(stored.updatedAt)) return stored;
-    const edited = { ...stored, title, notes, updatedAt };
+    if (!stored) return null;
+    const edited = mergeEdits(stored, uploaded);
+    if (edited === stored) return stored;
     await trx('workouts')
         .where({ user_id: userId, id: stored.id })
         .update({ summary: JSON.stringify(edited), revision: selectNextRevision(trx, userId) });

@@ -9,8 +9,8 @@ export const leaderboards = {
     emptyTitle: 'No scores yet',
     howToJoin: {
         totalDistance: 'Save a workout to get on this board.',
-        best5k: 'Cover 5 km on foot in one workout to get on this board.',
-        best10k: 'Cover 10 km on foot in one workout to get on this board.',
+        best5k: 'Cover 5 km on foot without pressing Pause to get on this board.',
+        best10k: 'Cover 10 km on foot without pressing Pause to get on this board.',
     },
     gameNetwork: {
         names: { gameCenter: 'Game Center', playGames: 'Play Games' },

@@ -13,6 +13,7 @@ export const sync = {
     loading: 'Loading',
     loadFailed: 'Couldn’t load this',
     offline: { title: 'You’re offline', body: 'This loads as soon as you’re back online.' },
+    impossibleScore: 'Not on the leaderboards: the pace is too fast for this activity.',
     onlyOnPhone: 'Only on this phone',
     ownerSignedOut: 'Changes are sent when you sign in to this workout’s account.',
     submission: {
@@ -35,6 +36,7 @@ export const sync = {
     errors: {
         unreachable: 'Couldn’t reach Rubato. Check your connection and try again.',
         rateLimited: 'Too many tries. Wait a while, then try again.',
+        undeliverableEmail: 'Mail can’t be delivered to that address. Check it for typos.',
         invalidCode: 'That code is wrong or has expired. Check it, or send a new one.',
         unauthorized: 'Sign in again to do this.',
         unknownFriendCode: 'Nobody has that code. Check it with your friend.',

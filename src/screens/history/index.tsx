@@ -9,6 +9,7 @@ import { useAppStore } from '@/hooks/use-app-store';
 import { useServices } from '@/hooks/use-services';
 import { t } from '@/locale';
 import type { Workout } from '@/workout/workout';
+import { PullNotice } from './components/pull-notice';
 import { WorkoutRow } from './components/workout-row';
 
 const ROWS_PER_SCREEN = 6;
@@ -27,6 +28,7 @@ export function HistoryScreen() {
 
     return (
         <Screen kind="tab" title={t('common.tabs.history')} hasOwnScrolling={hasWorkouts}>
+            <PullNotice hasWorkouts={hasWorkouts} />
             {hasWorkouts ? (
                 // Not FlashList: a swipeable row holds state, and so cannot be recycled.
                 <FlatList

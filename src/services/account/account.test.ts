@@ -3,7 +3,7 @@ import {
     EMAIL,
     flushPromises,
     OTHER_EMAIL,
-    startSyncScene,
+    startSyncFixture,
 } from '../../../test/support/sync-phone';
 
 const NIGHT = { startedAt: '2026-05-01T23:10:00.000Z' };
@@ -24,7 +24,7 @@ test('is local-only with no server address', async () => {
 });
 
 test('stays signed in across an offline launch', async () => {
-    const { phone } = await startSyncScene();
+    const { phone } = await startSyncFixture();
     await phone.setOnline(false);
     await phone.relaunchApp();
     expect(phone.getState('account')).toMatchObject({
@@ -34,7 +34,7 @@ test('stays signed in across an offline launch', async () => {
 });
 
 test('keeps tokens in the secret store only', async () => {
-    const { phone, getUser } = await startSyncScene();
+    const { phone, getUser } = await startSyncFixture();
     await phone.services.health.linkService();
     for (const token of [...getUser().sessionTokens, ...getUser().healthTokens]) {
         const storeNames = [...phone.storage.stores]
@@ -46,7 +46,7 @@ test('keeps tokens in the secret store only', async () => {
 });
 
 test('uploads local workouts only when asked', async () => {
-    const { phone, signIn, listCloudSummaries } = await startSyncScene({ email: null });
+    const { phone, signIn, listCloudSummaries } = await startSyncFixture({ email: null });
     const id = await phone.saveWorkout();
     await signIn();
     expect(listCloudSummaries()).toEqual([]);
@@ -57,7 +57,7 @@ test('uploads local workouts only when asked', async () => {
 });
 
 test('uploads an achievement whose workout was deleted before signing in', async () => {
-    const { phone, signIn, getUser } = await startSyncScene({ email: null });
+    const { phone, signIn, getUser } = await startSyncFixture({ email: null });
     await phone.deleteWorkout(await phone.saveWorkout(NIGHT));
     await phone.saveWorkout();
     await signIn();
@@ -67,7 +67,7 @@ test('uploads an achievement whose workout was deleted before signing in', async
 });
 
 test('returns to local-only on a 401, and loses nothing', async () => {
-    const { phone, getUser } = await startSyncScene();
+    const { phone, getUser } = await startSyncFixture();
     getUser().sessionTokens.clear();
     const id = await phone.saveWorkout();
     expect(phone.getState('account').account).toBeNull();
@@ -76,7 +76,7 @@ test('returns to local-only on a 401, and loses nothing', async () => {
 });
 
 test('holds edits and deletions after a 401 until the account signs in again', async () => {
-    const { phone, signIn, getUser, listCloudSummaries } = await startSyncScene();
+    const { phone, signIn, getUser, listCloudSummaries } = await startSyncFixture();
     const [editedId, deletedId] = [await phone.saveWorkout(), await phone.saveWorkout()];
     getUser().sessionTokens.clear();
     await phone.editWorkout(editedId, 'Edited');
@@ -90,7 +90,7 @@ test('holds edits and deletions after a 401 until the account signs in again', a
 });
 
 test('ignores a late 401 for an earlier session', async () => {
-    const { phone, signIn, holdCalls } = await startSyncScene();
+    const { phone, signIn, holdCalls } = await startSyncFixture();
     const releaseRequest = holdCalls('beforeRequest', 'uploadWorkout');
     await phone.saveWorkout();
     await phone.services.account.signOut();
@@ -100,21 +100,21 @@ test('ignores a late 401 for an earlier session', async () => {
 });
 
 test('signs out when a backup has restored the account but not its token', async () => {
-    const { phone } = await startSyncScene();
+    const { phone } = await startSyncFixture();
     phone.storage.stores.get('secrets').clear();
     await phone.relaunchApp();
     expect(phone.getState('account').account).toBeNull();
 });
 
 test('revokes the token on signing out', async () => {
-    const { phone, getUser } = await startSyncScene();
+    const { phone, getUser } = await startSyncFixture();
     await phone.services.account.signOut();
     await flushPromises();
     expect(getUser().sessionTokens.size).toBe(0);
 });
 
 test('signs out while offline', async () => {
-    const { phone } = await startSyncScene();
+    const { phone } = await startSyncFixture();
     await phone.setOnline(false);
     await phone.services.account.signOut();
     expect(phone.getState('account').account).toBeNull();
@@ -122,12 +122,12 @@ test('signs out while offline', async () => {
 });
 
 test('sends nothing of one account to another, even if the switch happens in mid-request', async () => {
-    const scene = await startSyncScene();
-    const { phone, getUser, holdCalls } = scene;
+    const fixture = await startSyncFixture();
+    const { phone, getUser, holdCalls } = fixture;
     const releaseRequest = holdCalls('beforeRequest', 'uploadWorkout');
     await phone.saveWorkout(NIGHT);
     await phone.deleteWorkout(await phone.saveWorkout());
-    await switchAccount(scene);
+    await switchAccount(fixture);
     await releaseRequest();
     const id = await phone.saveWorkout();
 
@@ -139,17 +139,17 @@ test('sends nothing of one account to another, even if the switch happens in mid
 });
 
 test('drops a download that ends after its account has signed out', async () => {
-    const { server, phone: firstPhone, holdCalls } = await startSyncScene();
+    const { server, phone: firstPhone, holdCalls } = await startSyncFixture();
     await firstPhone.saveWorkout();
     const releaseResponse = holdCalls('beforeResponse', 'fetchWorkout');
-    const scene = await startSyncScene({ server });
-    await switchAccount(scene);
+    const fixture = await startSyncFixture({ server });
+    await switchAccount(fixture);
     await releaseResponse();
-    expect(scene.phone.listWorkouts()).toEqual([]);
+    expect(fixture.phone.listWorkouts()).toEqual([]);
 });
 
 test('keeps the workouts of a deleted account on the phone, as local-only', async () => {
-    const { phone, server } = await startSyncScene();
+    const { phone, server } = await startSyncFixture();
     await phone.saveWorkout();
     await phone.services.account.deleteAccount();
     expect(server.listUsers()).toEqual([]);
@@ -159,8 +159,8 @@ test('keeps the workouts of a deleted account on the phone, as local-only', asyn
 });
 
 test('picks up a display name that was changed on another phone', async () => {
-    const { phone, server } = await startSyncScene();
-    const { phone: otherPhone } = await startSyncScene({ server });
+    const { phone, server } = await startSyncFixture();
+    const { phone: otherPhone } = await startSyncFixture({ server });
     await otherPhone.services.account.setDisplayName('Ana');
     await phone.relaunchApp();
     expect(phone.getState('account').account.displayName).toBe('Ana');

@@ -29,8 +29,12 @@ export class AccountService {
     }
 
     async signIn(email: string, code: string): Promise<void> {
-        const { session, health } = this.dependencies;
+        const { session, health, storage } = this.dependencies;
         const login = await session.requireBackend().signIn(email, code);
+        // The same address with a new id means that the old account was deleted elsewhere.
+        const previousId = storage.readAccountId(login.account.email);
+        if (previousId && previousId !== login.account.id) await this.releaseHistory(previousId);
+        storage.writeAccountId(login.account);
         await health.restoreLink(login.account.id);
         await session.startSession(login);
     }
@@ -55,13 +59,13 @@ export class AccountService {
 
     /** The account's workouts stay on the phone, and become local-only. */
     async deleteAccount(): Promise<void> {
-        const { session, storage, repository } = this.dependencies;
+        const { session, storage } = this.dependencies;
         const accountId = session.requireAccountId();
+        const { email } = this.context.stores.account.getState().account!;
         await session.callBackendAs(accountId, (backend) => backend.deleteAccount());
         await session.endSession(accountId);
-        transferHistory(repository, accountId, null);
-        storage.removeCursor(accountId);
-        await storage.removeToken('healthToken', accountId);
+        await this.releaseHistory(accountId);
+        storage.removeAccountId(email);
     }
 
     /** Picks up changes made on another phone, and the services that the server offers. */
@@ -71,5 +75,12 @@ export class AccountService {
         this.context.stores.account.setState({ services });
         storage.writeServices(services);
         await session.updateAccount((backend) => backend.fetchAccount());
+    }
+
+    private async releaseHistory(deletedAccountId: string): Promise<void> {
+        const { storage, repository } = this.dependencies;
+        transferHistory(repository, deletedAccountId, null);
+        storage.removeCursor(deletedAccountId);
+        await storage.removeToken('healthToken', deletedAccountId);
     }
 }

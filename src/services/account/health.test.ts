@@ -2,18 +2,18 @@ import {
     EMAIL,
     flushPromises,
     OTHER_EMAIL,
-    startSyncScene,
+    startSyncFixture,
 } from '../../../test/support/sync-phone';
 
-async function startLinkedScene(healthResult = 'sent') {
-    const scene = await startSyncScene();
-    await scene.phone.services.health.linkService();
-    scene.server.healthResult = healthResult;
-    return scene;
+async function startLinkedFixture(healthResult = 'sent') {
+    const fixture = await startSyncFixture();
+    await fixture.phone.services.health.linkService();
+    fixture.server.healthResult = healthResult;
+    return fixture;
 }
 
 test('sends only the workouts that are saved after linking', async () => {
-    const { phone, server } = await startSyncScene();
+    const { phone, server } = await startSyncFixture();
     await phone.saveWorkout();
     await phone.services.health.linkService();
     const id = await phone.saveWorkout();
@@ -21,14 +21,14 @@ test('sends only the workouts that are saved after linking', async () => {
 });
 
 test('stays unlinked if the user closes the consent page', async () => {
-    const { phone } = await startSyncScene();
+    const { phone } = await startSyncFixture();
     phone.ports.authBrowser.openAuthSession = async () => null;
     await phone.services.health.linkService();
     expect(phone.getState('profile').healthLinked).toBe(false);
 });
 
 test('fails at once on HTTP 500, and shows the worse status as syncStatus', async () => {
-    const { phone } = await startLinkedScene('failed');
+    const { phone } = await startLinkedFixture('failed');
     const id = await phone.saveWorkout();
     expect(phone.findWorkout(id)).toMatchObject({
         cloudStatus: 'sent',
@@ -38,7 +38,7 @@ test('fails at once on HTTP 500, and shows the worse status as syncStatus', asyn
 });
 
 test('resends the health record without uploading again', async () => {
-    const { phone, server } = await startLinkedScene('failed');
+    const { phone, server } = await startLinkedFixture('failed');
     const id = await phone.saveWorkout();
     server.healthResult = 'sent';
     phone.services.sync.resendWorkout(phone.findWorkout(id), 'healthStatus');
@@ -48,7 +48,7 @@ test('resends the health record without uploading again', async () => {
 });
 
 test('retries while the health service is unavailable', async () => {
-    const { phone, server } = await startLinkedScene('retryLater');
+    const { phone, server } = await startLinkedFixture('retryLater');
     const id = await phone.saveWorkout();
     expect(phone.findWorkout(id).syncStatus).toBe('pending');
     server.healthResult = 'sent';
@@ -57,7 +57,7 @@ test('retries while the health service is unavailable', async () => {
 });
 
 test('asks for a new link after a 401 from the health service, and stays signed in', async () => {
-    const { phone } = await startLinkedScene('linkRequired');
+    const { phone } = await startLinkedFixture('linkRequired');
     await phone.saveWorkout();
     expect(phone.getState('toast').message).toMatch(/linking again/);
     await phone.relaunchApp();
@@ -68,7 +68,7 @@ test('asks for a new link after a 401 from the health service, and stays signed 
 });
 
 test('sends what an expired link missed once it is linked again', async () => {
-    const { phone, server } = await startLinkedScene('linkRequired');
+    const { phone, server } = await startLinkedFixture('linkRequired');
     await phone.saveWorkout();
     await phone.saveWorkout();
     server.healthResult = 'sent';
@@ -79,7 +79,7 @@ test('sends what an expired link missed once it is linked again', async () => {
 });
 
 test('cancels unsent records on unlinking', async () => {
-    const { phone, getUser } = await startLinkedScene('failed');
+    const { phone, getUser } = await startLinkedFixture('failed');
     const id = await phone.saveWorkout();
     await phone.services.health.unlinkService();
     expect(phone.findWorkout(id)).toMatchObject({ healthStatus: 'none', syncStatus: 'sent' });
@@ -92,7 +92,7 @@ test.each([
 ])(
     'keeps a link with its account: after %s signs in, healthStatus is %s',
     async (email, expected) => {
-        const { phone, signIn } = await startLinkedScene();
+        const { phone, signIn } = await startLinkedFixture();
         await phone.services.account.signOut();
         await signIn(email);
         expect(phone.findWorkout(await phone.saveWorkout()).healthStatus).toBe(expected);

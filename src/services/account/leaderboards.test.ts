@@ -1,10 +1,10 @@
-import { startSyncScene } from '../../../test/support/sync-phone';
+import { startSyncFixture } from '../../../test/support/sync-phone';
 
 async function connectWithProof(proof) {
     const gameNetwork = { name: 'gameCenter', requestProof: async () => proof };
-    const scene = await startSyncScene({ ports: { gameNetwork } });
-    await scene.phone.services.leaderboards.connectGameNetwork();
-    return scene.server.listCalls('connectGameNetwork');
+    const fixture = await startSyncFixture({ ports: { gameNetwork } });
+    await fixture.phone.services.leaderboards.connectGameNetwork();
+    return fixture.server.listCalls('connectGameNetwork');
 }
 
 test('sends at most 1,000 friends of a player', async () => {

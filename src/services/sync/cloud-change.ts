@@ -1,4 +1,4 @@
-import type { Achievement, WorkoutChange } from '@rubato/contract';
+import { mergeEdits, type Achievement, type WorkoutChange } from '@rubato/contract';
 import type { HistoryRepository } from '../history-repository';
 
 /** Applies the cloud's state of a workout to the phone's copy, if `accountId` has one. */
@@ -11,11 +11,12 @@ export function applyCloudChange(
     if (workout?.userId !== accountId) return;
     if (change.state === 'deleted') return repository.deleteWorkout(workout, 'sent');
 
-    const { title, notes, updatedAt } = change.summary;
-    const hasLaterEdit = Date.parse(workout.updatedAt) > Date.parse(updatedAt);
-    const isUpToDate = workout.updatedAt === updatedAt && workout.cloudStatus === 'sent';
-    if (hasLaterEdit || isUpToDate) return;
-    repository.updateWorkout(workout, { title, notes, updatedAt, cloudStatus: 'sent' });
+    const merged = mergeEdits(change.summary, workout);
+    const hasUnsentEdit = merged !== change.summary;
+    repository.updateWorkout(workout, {
+        ...merged,
+        cloudStatus: hasUnsentEdit ? workout.cloudStatus : 'sent',
+    });
 }
 
 /** For each code, the earliest achievement wins. */

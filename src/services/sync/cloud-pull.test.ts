@@ -1,11 +1,11 @@
 import { MemoryStorage } from '../../../dev/stand-ins/memory-storage';
-import { flushPromises, startSyncScene } from '../../../test/support/sync-phone';
+import { flushPromises, startSyncFixture } from '../../../test/support/sync-phone';
 
 async function startTwoPhones() {
-    const scene = await startSyncScene();
-    const id = await scene.phone.saveWorkout({ startedAt: '2026-05-01T23:10:00.000Z' });
-    const { phone: otherPhone } = await startSyncScene({ server: scene.server });
-    return { ...scene, id, otherPhone };
+    const fixture = await startSyncFixture();
+    const id = await fixture.phone.saveWorkout({ startedAt: '2026-05-01T23:10:00.000Z' });
+    const { phone: otherPhone } = await startSyncFixture({ server: fixture.server });
+    return { ...fixture, id, otherPhone };
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -32,6 +32,27 @@ test('lets the later of two edits win, whichever is sent first', async () => {
     expect(listCloudSummaries()).toMatchObject([{ title: 'Later' }]);
 });
 
+test('keeps notes from one phone and a later title from another', async () => {
+    const { phone, otherPhone, id, listCloudSummaries } = await startTwoPhones();
+    const workout = phone.findWorkout(id);
+    await phone.setOnline(false);
+    otherPhone.services.history.editWorkout(workout, { title: workout.title, notes: 'Windy' });
+    await phone.advanceSeconds(5);
+    phone.services.history.editWorkout(workout, { title: 'Hills', notes: workout.notes });
+    await phone.setOnline(true);
+
+    const expected = { title: 'Hills', notes: 'Windy' };
+    expect([phone.findWorkout(id), ...listCloudSummaries()]).toMatchObject([expected, expected]);
+});
+
+test('makes workouts local-only when their account was deleted on another phone', async () => {
+    const { phone, otherPhone, id, signIn } = await startTwoPhones();
+    await otherPhone.services.account.deleteAccount();
+    await phone.relaunchApp();
+    await signIn();
+    expect(phone.findWorkout(id)).toMatchObject({ userId: null, syncStatus: 'none' });
+});
+
 test('lets a deletion win over a later edit', async () => {
     const { phone, otherPhone, id } = await startTwoPhones();
     await otherPhone.deleteWorkout(id);
@@ -40,7 +61,7 @@ test('lets a deletion win over a later edit', async () => {
 });
 
 test('does not download a workout whose deletion is still waiting', async () => {
-    const { phone, failCalls } = await startSyncScene();
+    const { phone, failCalls } = await startSyncFixture();
     failCalls('beforeRequest', 'internalError', ({ name }) => name === 'deleteWorkout');
     await phone.deleteWorkout(await phone.saveWorkout());
     await phone.relaunchApp();
@@ -48,8 +69,8 @@ test('does not download a workout whose deletion is still waiting', async () => 
 });
 
 test('keeps the earliest achievement', async () => {
-    const { server, phone } = await startSyncScene();
-    const { phone: otherPhone } = await startSyncScene({ server });
+    const { server, phone } = await startSyncFixture();
+    const { phone: otherPhone } = await startSyncFixture({ server });
     await phone.saveWorkout({ startedAt: '2026-06-01T23:10:00.000Z' });
     await otherPhone.saveWorkout({ startedAt: '2026-05-01T23:10:00.000Z' });
     await phone.relaunchApp();
@@ -59,11 +80,11 @@ test('keeps the earliest achievement', async () => {
 });
 
 test('skips a workout that fails to download, and gets it on the next pull', async () => {
-    const { server, phone, failCalls } = await startSyncScene();
+    const { server, phone, failCalls } = await startSyncFixture();
     const badId = await phone.saveWorkout();
     const goodId = await phone.saveWorkout();
     failCalls('beforeRequest', 'unreachable', ({ args }) => args[0] === badId);
-    const { phone: otherPhone } = await startSyncScene({ server });
+    const { phone: otherPhone } = await startSyncFixture({ server });
     expect(otherPhone.listWorkouts()).toMatchObject([{ id: goodId }]);
     expect(otherPhone.getState('sync').pullStatus).toBe('failed');
 
@@ -89,8 +110,8 @@ test('opens no track store on a launch with nothing to send', async () => {
 
 test('uploads and restores many workouts without rebuilding the list for each', async () => {
     const workoutCount = 250;
-    const first = await startSyncScene({ email: null });
-    const second = await startSyncScene({ server: first.server, email: null });
+    const first = await startSyncFixture({ email: null });
+    const second = await startSyncFixture({ server: first.server, email: null });
     for (let index = 0; index < workoutCount; index += 1)
         await first.phone.saveWorkout({ movingTimeS: 5 });
     const handleListChange = jest.fn();

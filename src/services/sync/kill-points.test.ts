@@ -1,17 +1,17 @@
-import { flushPromises, startSyncScene } from '../../../test/support/sync-phone';
+import { flushPromises, startSyncFixture } from '../../../test/support/sync-phone';
 
 const POINT_COUNT = 121;
 
 /** Kills the app in place of each storage write that `act` causes, one per run, and relaunches it. */
 async function killAtEachWrite({ arrange, act, assert }) {
     for (let writeCount = 0; ; writeCount += 1) {
-        const scene = await arrange();
-        scene.phone.remainingWriteCount = writeCount;
-        await act(scene).catch((error) => expect(error.message).toBe('The app was killed'));
+        const fixture = await arrange();
+        fixture.phone.remainingWriteCount = writeCount;
+        await act(fixture).catch((error) => expect(error.message).toBe('The app was killed'));
         await flushPromises();
-        if (scene.phone.appProcess) return expect(writeCount).toBeGreaterThan(1);
-        await scene.phone.relaunchApp();
-        await assert(scene, writeCount);
+        if (fixture.phone.appProcess) return expect(writeCount).toBeGreaterThan(1);
+        await fixture.phone.relaunchApp();
+        await assert(fixture, writeCount);
     }
 }
 
@@ -32,15 +32,15 @@ function expectAgreement({ phone, getUser, listCloudSummaries }) {
 test('a kill while saving and sending leaves no saved workout unsent', () =>
     killAtEachWrite({
         async arrange() {
-            const scene = await startSyncScene();
-            await scene.phone.services.health.linkService();
-            return scene;
+            const fixture = await startSyncFixture();
+            await fixture.phone.services.health.linkService();
+            return fixture;
         },
         act: ({ phone }) => phone.saveWorkout(),
-        assert(scene) {
-            expectAgreement(scene);
+        assert(fixture) {
+            expectAgreement(fixture);
             expect(
-                scene.phone.listWorkouts().filter(({ healthStatus }) => healthStatus !== 'sent'),
+                fixture.phone.listWorkouts().filter(({ healthStatus }) => healthStatus !== 'sent'),
             ).toEqual([]);
         },
     }));
@@ -48,32 +48,32 @@ test('a kill while saving and sending leaves no saved workout unsent', () =>
 test('a kill after the first write of a deletion still deletes everywhere', () =>
     killAtEachWrite({
         async arrange() {
-            const scene = await startSyncScene();
-            return { ...scene, id: await scene.phone.saveWorkout() };
+            const fixture = await startSyncFixture();
+            return { ...fixture, id: await fixture.phone.saveWorkout() };
         },
         act: ({ phone, id }) => phone.deleteWorkout(id),
-        assert(scene, writeCount) {
-            expectAgreement(scene);
+        assert(fixture, writeCount) {
+            expectAgreement(fixture);
             if (writeCount === 0) return;
-            expect(scene.phone.listWorkouts()).toEqual([]);
-            expect(scene.phone.storage.openStore('tracks-2026-05').listKeys()).toEqual([]);
+            expect(fixture.phone.listWorkouts()).toEqual([]);
+            expect(fixture.phone.storage.openStore('tracks-2026-05').listKeys()).toEqual([]);
         },
     }));
 
 test('a kill while signing in and restoring loses no workout', () =>
     killAtEachWrite({
         async arrange() {
-            const { server, phone: firstPhone } = await startSyncScene();
+            const { server, phone: firstPhone } = await startSyncFixture();
             await firstPhone.saveWorkout({ startedAt: '2026-05-01T23:10:00.000Z' });
             await firstPhone.saveWorkout();
-            return startSyncScene({ server, email: null });
+            return startSyncFixture({ server, email: null });
         },
         act: ({ signIn }) => signIn(),
-        async assert(scene) {
-            if (!scene.phone.getState('account').account) await scene.signIn();
-            expectAgreement(scene);
-            expect(scene.phone.listWorkouts()).toHaveLength(2);
-            expect(scene.phone.getState('history').achievements).toMatchObject([
+        async assert(fixture) {
+            if (!fixture.phone.getState('account').account) await fixture.signIn();
+            expectAgreement(fixture);
+            expect(fixture.phone.listWorkouts()).toHaveLength(2);
+            expect(fixture.phone.getState('history').achievements).toMatchObject([
                 { code: 'nightOwl' },
             ]);
         },
@@ -82,17 +82,17 @@ test('a kill while signing in and restoring loses no workout', () =>
 test('a kill while uploading local workouts leaves the rest to be offered again', () =>
     killAtEachWrite({
         async arrange() {
-            const scene = await startSyncScene({ email: null });
-            await scene.phone.saveWorkout();
-            await scene.phone.saveWorkout();
-            await scene.signIn();
-            return scene;
+            const fixture = await startSyncFixture({ email: null });
+            await fixture.phone.saveWorkout();
+            await fixture.phone.saveWorkout();
+            await fixture.signIn();
+            return fixture;
         },
         act: async ({ phone }) => phone.services.sync.uploadLocalWorkouts(),
-        async assert(scene) {
-            scene.phone.services.sync.uploadLocalWorkouts();
+        async assert(fixture) {
+            fixture.phone.services.sync.uploadLocalWorkouts();
             await flushPromises();
-            expectAgreement(scene);
-            expect(scene.listCloudSummaries()).toHaveLength(2);
+            expectAgreement(fixture);
+            expect(fixture.listCloudSummaries()).toHaveLength(2);
         },
     }));

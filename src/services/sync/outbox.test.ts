@@ -1,10 +1,10 @@
-import { flushPromises, startSyncScene } from '../../../test/support/sync-phone';
+import { flushPromises, startSyncFixture } from '../../../test/support/sync-phone';
 
 async function saveDuringOutage() {
-    const scene = await startSyncScene();
-    scene.server.failureCode = 'internalError';
-    const id = await scene.phone.saveWorkout();
-    return { ...scene, id, countUploads: () => scene.server.listCalls('uploadWorkout').length };
+    const fixture = await startSyncFixture();
+    fixture.server.failureCode = 'internalError';
+    const id = await fixture.phone.saveWorkout();
+    return { ...fixture, id, countUploads: () => fixture.server.listCalls('uploadWorkout').length };
 }
 
 async function exhaustRetries(phone) {
@@ -13,7 +13,7 @@ async function exhaustRetries(phone) {
 }
 
 test('sends a saved workout and its score', async () => {
-    const { phone, getUser, listCloudSummaries } = await startSyncScene();
+    const { phone, getUser, listCloudSummaries } = await startSyncFixture();
     const id = await phone.saveWorkout();
     expect(phone.findWorkout(id)).toMatchObject({ syncStatus: 'sent', leaderboardStatus: 'sent' });
     expect(listCloudSummaries()).toMatchObject([{ id }]);
@@ -21,7 +21,7 @@ test('sends a saved workout and its score', async () => {
 });
 
 test('does not queue a local-only workout', async () => {
-    const { phone, server } = await startSyncScene({ email: null });
+    const { phone, server } = await startSyncFixture({ email: null });
     const id = await phone.saveWorkout();
     expect(phone.findWorkout(id)).toMatchObject({
         userId: null,
@@ -34,7 +34,7 @@ test('does not queue a local-only workout', async () => {
 test.each(['internalError', 'upstreamUnavailable', 'rateLimited', 'unreachable'])(
     'leaves an item pending after %s',
     async (code) => {
-        const { phone, server } = await startSyncScene();
+        const { phone, server } = await startSyncFixture();
         server.failureCode = code;
         const id = await phone.saveWorkout();
         expect(phone.findWorkout(id)).toMatchObject({
@@ -79,7 +79,7 @@ test('sends a failed item only on Resend', async () => {
 });
 
 test('resends a failed deletion', async () => {
-    const { phone, server, listCloudSummaries } = await startSyncScene();
+    const { phone, server, listCloudSummaries } = await startSyncFixture();
     const id = await phone.saveWorkout();
     server.failureCode = 'internalError';
     await phone.deleteWorkout(id);
@@ -94,7 +94,7 @@ test('resends a failed deletion', async () => {
 });
 
 test('uses up no retries while offline, and sends on reconnecting', async () => {
-    const { phone } = await startSyncScene();
+    const { phone } = await startSyncFixture();
     await phone.setOnline(false);
     const id = await phone.saveWorkout();
     await exhaustRetries(phone);
@@ -142,17 +142,17 @@ test('runs a timer only while a retry is waiting', async () => {
     expect(phone.clock.timers.size).toBe(0);
 });
 
-test('fails an impossible score at once, and still uploads its workout', async () => {
-    const { phone } = await startSyncScene();
+test('does not submit an impossible score, and still uploads its workout', async () => {
+    const { phone } = await startSyncFixture();
     const id = await phone.saveWorkout({ distanceM: 4000, movingTimeS: 120 });
     expect(phone.findWorkout(id)).toMatchObject({
         syncStatus: 'sent',
-        leaderboardStatus: 'failed',
+        leaderboardStatus: 'none',
     });
 });
 
 test.each([1, 7])('does not let %i bad items block the rest', async (badItemCount) => {
-    const { phone, failCalls } = await startSyncScene();
+    const { phone, failCalls } = await startSyncFixture();
     failCalls('beforeRequest', 'internalError', ({ args }) => args[0]?.summary?.title === 'Bad');
     await phone.setOnline(false);
     const id = await phone.saveWorkout({ startedAt: '2026-01-01T12:00:00.000Z' });
@@ -162,7 +162,7 @@ test.each([1, 7])('does not let %i bad items block the rest', async (badItemCoun
 });
 
 test('tries only a few items of a backlog during an outage, and all of them after it', async () => {
-    const { phone, server, listCloudSummaries } = await startSyncScene();
+    const { phone, server, listCloudSummaries } = await startSyncFixture();
     await phone.setOnline(false);
     for (let index = 0; index < 50; index += 1) await phone.saveWorkout();
     server.failureCode = 'unreachable';
@@ -175,7 +175,7 @@ test('tries only a few items of a backlog during an outage, and all of them afte
 });
 
 test('sends again after a full disk kept it from storing the result', async () => {
-    const { phone, holdCalls } = await startSyncScene();
+    const { phone, holdCalls } = await startSyncFixture();
     const releaseResponse = holdCalls('beforeResponse', 'uploadWorkout');
     const id = await phone.saveWorkout();
     phone.storage.beforeWrite = () => {

@@ -1,7 +1,7 @@
-import { startSyncScene } from '../../../test/support/sync-phone';
+import { startSyncFixture } from '../../../test/support/sync-phone';
 
 test('leaves one cloud copy and one score when the responses are lost', async () => {
-    const { phone, server, getUser, failCalls, listCloudSummaries } = await startSyncScene();
+    const { phone, server, getUser, failCalls, listCloudSummaries } = await startSyncFixture();
     failCalls('beforeResponse', 'unreachable', () => true);
     const id = await phone.saveWorkout();
     server.beforeResponse = () => {};
@@ -14,7 +14,7 @@ test('leaves one cloud copy and one score when the responses are lost', async ()
 });
 
 test('sends an edit without the track', async () => {
-    const { phone, server, listCloudSummaries } = await startSyncScene();
+    const { phone, server, listCloudSummaries } = await startSyncFixture();
     await phone.editWorkout(await phone.saveWorkout(), 'Edited');
     expect(server.listCalls('uploadWorkout').map(({ args }) => 'track' in args[0])).toEqual([
         true,
@@ -24,7 +24,7 @@ test('sends an edit without the track', async () => {
 });
 
 test('sends the track of a workout that was edited before its first upload', async () => {
-    const { phone, getUser } = await startSyncScene();
+    const { phone, getUser } = await startSyncFixture();
     await phone.setOnline(false);
     const id = await phone.saveWorkout();
     await phone.editWorkout(id, 'Edited');
@@ -36,7 +36,7 @@ test('sends the track of a workout that was edited before its first upload', asy
 });
 
 test('keeps an edit made while the upload is in flight', async () => {
-    const { phone, holdCalls, listCloudSummaries } = await startSyncScene();
+    const { phone, holdCalls, listCloudSummaries } = await startSyncFixture();
     const releaseResponse = holdCalls('beforeResponse', 'uploadWorkout');
     const id = await phone.saveWorkout();
     await phone.editWorkout(id, 'Edited');
@@ -47,7 +47,7 @@ test('keeps an edit made while the upload is in flight', async () => {
 });
 
 test('cancels a waiting upload on deletion, but still sends the score', async () => {
-    const { phone, server, getUser } = await startSyncScene();
+    const { phone, server, getUser } = await startSyncFixture();
     await phone.setOnline(false);
     const id = await phone.saveWorkout();
     await phone.deleteWorkout(id);
@@ -59,7 +59,7 @@ test('cancels a waiting upload on deletion, but still sends the score', async ()
 });
 
 test('deletes a workout whose upload is in flight', async () => {
-    const { phone, holdCalls, listCloudSummaries } = await startSyncScene();
+    const { phone, holdCalls, listCloudSummaries } = await startSyncFixture();
     const releaseResponse = holdCalls('beforeResponse', 'uploadWorkout');
     await phone.deleteWorkout(await phone.saveWorkout());
     await releaseResponse();
@@ -69,7 +69,7 @@ test('deletes a workout whose upload is in flight', async () => {
 });
 
 test('keeps a workout deleted when its upload arrives after the deletion', async () => {
-    const { phone, holdCalls, listCloudSummaries } = await startSyncScene();
+    const { phone, holdCalls, listCloudSummaries } = await startSyncFixture();
     const releaseRequest = holdCalls('beforeRequest', 'uploadWorkout');
     const id = await phone.saveWorkout();
     await phone.deleteWorkout(id);
@@ -82,7 +82,7 @@ test('keeps a workout deleted when its upload arrives after the deletion', async
 });
 
 test('does not bring a deleted workout back through an edit of a stale copy', async () => {
-    const { phone } = await startSyncScene();
+    const { phone } = await startSyncFixture();
     const staleCopy = phone.findWorkout(await phone.saveWorkout());
     await phone.deleteWorkout(staleCopy.id);
 

@@ -1,7 +1,5 @@
 import {
     achievementSchema,
-    computeScore,
-    decodeTrack,
     WORKOUT_FORMAT_VERSION,
     workoutSummarySchema,
     type WorkoutChange,
@@ -67,7 +65,9 @@ export class WorkoutItems {
                 .filter(({ userId }) => userId === workout.userId)
                 .map((achievement) => achievementSchema.parse(achievement)),
         };
-        const isEdited = workout.updatedAt !== workout.endedAt;
+        const isEdited = [workout.titleUpdatedAt, workout.notesUpdatedAt].some(
+            (time) => time !== workout.endedAt,
+        );
         if (isEdited) {
             try {
                 return await backend.uploadWorkout(upload);
@@ -79,9 +79,10 @@ export class WorkoutItems {
     }
 
     private async sendScore(userId: string, workout: Workout): Promise<void> {
-        const score = computeScore(workout, decodeTrack(this.repository.readTrack(workout)));
-        await this.session.callBackendAs(userId, (backend) => backend.submitScore(score));
-        this.repository.updateWorkout(workout, { leaderboardStatus: 'sent' });
+        const score = this.repository.computeValidScore(workout);
+        if (score)
+            await this.session.callBackendAs(userId, (backend) => backend.submitScore(score));
+        this.repository.updateWorkout(workout, { leaderboardStatus: score ? 'sent' : 'none' });
     }
 
     private async sendHealthRecord(userId: string, workout: Workout): Promise<void> {

@@ -21,14 +21,14 @@ export class AppDriver {
         await this.page.goto(process.env.APP_URL);
         await this.page.waitForFunction(() => window.rubato);
         await this.page.evaluate(
-            async (scene) => {
+            async (initialState) => {
                 const { phone, services } = window.rubato;
-                Object.assign(phone.clock, { timeScale: 0, timeMs: Date.parse(scene.time) });
-                Object.assign(phone.permissions.state, scene.permissions);
+                Object.assign(phone.clock, { timeScale: 0, timeMs: Date.parse(initialState.time) });
+                Object.assign(phone.permissions.state, initialState.permissions);
                 phone.runner.noiseName = 'none';
                 // Lets the simulated receiver's error decay.
                 for (let second = 0; second < 30; second += 1) phone.runner.advanceOneSecond(0);
-                services.profile.updateProfile(scene.profile);
+                services.profile.updateProfile(initialState.profile);
                 await services.permissions.refreshState();
             },
             {

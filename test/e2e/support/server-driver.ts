@@ -10,11 +10,11 @@ export class ServerAppDriver extends AppDriver {
         this.email = email;
     }
 
-    async open(scene) {
+    async open(initialState) {
         await this.page.addInitScript((url) => {
             if (window === window.top) localStorage.setItem('dev.serverUrl', url);
         }, this.server.url);
-        await super.open(scene);
+        await super.open(initialState);
     }
 
     async openSetting(title) {

@@ -4,8 +4,8 @@ import { createUpload } from '../../../dev/server/testing/fixtures';
 import { expectBackendError } from './expect-error';
 
 function createEdit({ formatVersion, summary }, offsetMs) {
-    const updatedAt = new Date(Date.parse(summary.updatedAt) + offsetMs).toISOString();
-    return { formatVersion, summary: { ...summary, title: 'Edited', updatedAt } };
+    const titleUpdatedAt = new Date(Date.parse(summary.titleUpdatedAt) + offsetMs).toISOString();
+    return { formatVersion, summary: { ...summary, title: 'Edited', titleUpdatedAt } };
 }
 
 export function defineWorkoutTests(subject) {

@@ -8,6 +8,7 @@ export const displayNameSchema = z
     .overwrite((name) => name.replace(/\s+/g, ' ').trim())
     .min(1)
     .max(MAX_DISPLAY_NAME_LENGTH)
+    .regex(/[^\s\u200c-\u200f\u2060\u3164]/, 'Must contain a visible character')
     // Bidirectional overrides would reorder the rest of a leaderboard row.
     .regex(
         /^[^\u0000-\u001f\u007f-\u009f\u200b\u202a-\u202e\u2066-\u2069]*$/,

@@ -4,6 +4,8 @@ export const API_ERROR_STATUSES = {
     invalidRequest: 400,
     /** The sign-in code is wrong, expired, used, or has had too many attempts. */
     invalidCode: 400,
+    /** The mail server permanently rejected the recipient. */
+    undeliverableEmail: 400,
     /** The only 401: the session token is missing or no longer valid. */
     unauthorized: 401,
     notFound: 404,

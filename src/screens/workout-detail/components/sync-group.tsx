@@ -63,6 +63,11 @@ export function SyncGroup({ workout }: { workout: Workout }) {
                     />
                 ))}
             </RowGroup>
+            {workout.leaderboardStatus === 'none' && (
+                <Text variant="caption" color="textMuted">
+                    {t('sync.impossibleScore')}
+                </Text>
+            )}
             {isOwnerSignedIn ? (
                 <HealthAction workout={workout} />
             ) : (
