@@ -1,6 +1,7 @@
 import {
     findNewAchievements,
     type Achievement,
+    type AchievementCode,
     type AchievementProgress,
     type WorkoutSummary,
 } from '@rubato/contract';
@@ -53,12 +54,14 @@ export async function awardAchievements(
     userId: string,
     workout: WorkoutSummary,
 ): Promise<void> {
-    const progress = await trx('workouts')
+    const { earnedCodes, ...progress } = await trx('workouts')
         .where({ user_id: userId })
-        .first<AchievementProgress>(
+        .first<AchievementProgress & { earnedCodes: AchievementCode[] }>(
+            trx.raw('array(select code from achievements where user_id = ?) as "earnedCodes"', [
+                userId,
+            ]),
             trx.raw(`count(distinct summary->>'countryCode')::integer as "countryCount"`),
             trx.raw(`sum((summary->'distanceM')::float8) as "totalDistanceM"`),
         );
-    const earnedCodes = await trx('achievements').where({ user_id: userId }).pluck('code');
     await storeAchievements(trx, userId, findNewAchievements(workout, progress, earnedCodes));
 }

@@ -42,12 +42,9 @@ function recolorShortLines(lines: ColoredLine[], minLengthM: number): ColoredLin
             index < lines.length - 1
         )
             return;
-        const segmentColor = maxBy(SEGMENT_COLORS, (color) => lengthsM[color])!;
-        recolored.push(
-            ...lines
-                .slice(recolored.length, index + 1)
-                .map((member) => ({ ...member, segmentColor })),
-        );
+        const group = lines.slice(recolored.length, index + 1);
+        const { segmentColor } = maxBy(group, (member) => lengthsM[member.segmentColor])!;
+        recolored.push(...group.map((member) => ({ ...member, segmentColor })));
         lengthsM = { green: 0, yellow: 0, red: 0 };
     });
     return recolored;

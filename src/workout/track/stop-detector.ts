@@ -47,7 +47,7 @@ export function confirmStop(evidence: StopEvidence): Sample | null {
     if (latest.stepM > STOP_SPEED_MPS * latest.stepS + getNoiseM(evidence)) return null;
     if (start === samples[0] || isAfterSignalGap(start)) return start;
 
-    const nearby = samples.filter(({ timeS }) => Math.abs(timeS - start.timeS) <= CHANGE_SEARCH_S);
+    const nearby = samples.filter(({ timeS }) => timeS >= start.timeS - CHANGE_SEARCH_S);
     const stop = findSpeedChange(nearby, -1) ?? start;
     return latest.fix.t - stop.fix.t >= STOP_DURATION_S * 1000 ? stop : null;
 }
