@@ -42,7 +42,7 @@ async function captureWorkout(page: Page): Promise<Buffer[]> {
     await moveRunner(0, 1);
     await captureScreen();
     await page.getByRole('button', { name: 'Start' }).click();
-    await moveRunner(2.78, 543);
+    await moveRunner(2.785, 543);
     await captureScreen();
     await moveRunner(2.35, 357);
     await captureScreen();

@@ -25,7 +25,7 @@ export class BrowserPhone {
     hasSignal = true;
     recording: RecordingPlayback | null = null;
     readonly spokenTexts: string[] = [];
-    readonly runner = new SimulatedRunner({ route: 'winding', noise: 'openSky' });
+    readonly runner = new SimulatedRunner({ route: 'park', noise: 'openSky' });
     readonly clock = new SteppedClock();
     readonly audioSession = new FakeAudioSession();
     readonly lifecycle = new FakeLifecycle();

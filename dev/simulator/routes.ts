@@ -32,6 +32,14 @@ function createWindingRoute(random: Random): Route {
         1.1 * Math.sin(distanceM / 70 + longPhase) + 0.6 * Math.sin(distanceM / 18 + shortPhase);
 }
 
+/** A gently bending loop of 5.5 km. */
+function createParkRoute(): Route {
+    return (distanceM) =>
+        (2 * Math.PI * distanceM) / 5500 +
+        0.8 * Math.sin(distanceM / 290) +
+        0.4 * Math.sin(distanceM / 110);
+}
+
 function createTrackRoute(): Route {
     return (distanceM) =>
         Math.floor(distanceM / TRACK_HALF_LAP_M) * Math.PI +
@@ -42,6 +50,7 @@ export const ROUTE_FACTORIES = {
     straight: createStraightRoute,
     blocks: createBlocksRoute,
     winding: createWindingRoute,
+    park: createParkRoute,
     track: createTrackRoute,
 } satisfies Record<string, (random: Random) => Route>;
 
