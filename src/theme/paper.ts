@@ -1,18 +1,18 @@
-import type { MD3Theme } from 'react-native-paper';
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Importing MD3DarkTheme or MD3LightTheme would put all of Paper in the bundle.
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { FONTS, type Theme } from './tokens';
 
 /** Maps our tokens onto every colour role that Paper's components draw with. */
 export function createPaperTheme({ colors, colorScheme }: Theme): MD3Theme {
-    const base = colorScheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
     const { card, control, text, textMuted, primary, onPrimary } = colors;
     return {
-        ...base,
+        ...DefaultTheme,
+        dark: colorScheme === 'dark',
         fonts: configureFonts({
             config: { fontFamily: FONTS.regular, fontWeight: 'normal', letterSpacing: 0 },
         }),
         colors: {
-            ...base.colors,
+            ...DefaultTheme.colors,
             primary,
             onPrimary,
             primaryContainer: control,
