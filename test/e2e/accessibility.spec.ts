@@ -35,6 +35,17 @@ function findSmallTargets(page) {
         );
 }
 
+function findClippedHeadings(page) {
+    return page
+        .locator('#root')
+        .getByRole('heading')
+        .evaluateAll((headings) =>
+            headings
+                .filter((heading) => heading.scrollWidth > heading.clientWidth)
+                .map((heading) => `clipped heading: ${heading.textContent}`),
+        );
+}
+
 test.use({ viewport: { width: 320, height: 568 } });
 
 for (const theme of ['dark', 'light']) {
@@ -52,7 +63,11 @@ for (const theme of ['dark', 'light']) {
                 await page.waitForTimeout(TRANSITION_MS);
                 expect
                     .soft(
-                        [...(await findAxeViolations(page)), ...(await findSmallTargets(page))],
+                        [
+                            ...(await findAxeViolations(page)),
+                            ...(await findSmallTargets(page)),
+                            ...(await findClippedHeadings(page)),
+                        ],
                         screenName,
                     )
                     .toEqual([]);

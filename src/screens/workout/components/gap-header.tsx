@@ -11,8 +11,8 @@ import type { Snapshot } from '@/workout/session';
 import type { Units } from '@/workout/units';
 import { getToneFill } from '../tone-colors';
 
-/** The mean width of a headline's characters, as a fraction of the font size. */
-const CHARACTER_WIDTH_EM = 0.55;
+/** The mean character width of the widest headline, as a fraction of the font size. */
+const CHARACTER_WIDTH_EM = 0.6;
 
 export function GapHeader({ snapshot, units }: { snapshot: Snapshot; units: Units }) {
     const { theme } = useUnistyles();
