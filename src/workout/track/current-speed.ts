@@ -3,7 +3,7 @@ import type { StepSpeed } from './step-speed-meter';
 
 const STEADY_WINDOW_S = 30;
 const MIN_DURATION_S = 3;
-const STRICTNESS = 2.25;
+const STRICTNESS = 1.9;
 
 interface ChangeCandidate {
     test: SpeedChangeTest;
